@@ -1,0 +1,5 @@
+export * from './errors.js'
+export * from './inputs.js'
+export * from './push-channel.js'
+export * from './routes/index.js'
+export * from './socket-events.js'
