@@ -2,6 +2,7 @@
 export const ERRORS = {
   invalid_input: [400, 'That request could not be read.'],
   invalid_photo: [400, 'Choose a JPEG or PNG picture.'],
+  invalid_start_time: [400, 'Pick a time in the future.'],
   unauthenticated: [401, 'Please sign in again.'],
   invalid_code: [401, 'That code is wrong or has expired. Check it, or send a new one.'],
   invalid_ticket: [401, 'This call is no longer open.'],
@@ -26,7 +27,7 @@ export const ERRORS = {
   payload_too_large: [413, 'That is too large to send.'],
   rate_limited: [429, 'Too many attempts. Wait a moment and try again.'],
   internal_error: [500, 'Something went wrong on our side. Please try again.'],
-  service_unavailable: [503, 'We cannot reach Demitasse right now. Please try again.'],
+  service_unavailable: [503, 'We cannot reach Demitasse. Check your connection and try again.'],
   mail_unavailable: [503, 'We could not send the e-mail. Check the address and try again.'],
 }
 

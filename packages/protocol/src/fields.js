@@ -5,8 +5,10 @@ import * as z from 'zod'
 // The longest emoji sequence has 15 UTF-16 code units. The cap bounds stacked combining marks.
 const MAX_CODE_UNITS_PER_CHARACTER = 16
 
+const UUID_PATTERN = '[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}'
+
 export const idSchema = z.guid().toLowerCase()
-export const pairIdSchema = z.string().regex(/^[\da-f-]{36}_[\da-f-]{36}$/)
+export const pairIdSchema = z.string().regex(new RegExp(`^${UUID_PATTERN}_${UUID_PATTERN}$`))
 export const timestampSchema = z.iso.datetime({ offset: true })
 export const focusSchema = z.enum(FOCUS_VALUES).nullable()
 

@@ -1,5 +1,7 @@
 export * from './errors.js'
 export * from './inputs.js'
 export * from './push-channel.js'
+export * from './room-events.js'
+export * from './room-namespace.js'
 export * from './routes/index.js'
 export * from './socket-events.js'

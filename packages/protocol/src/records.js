@@ -36,6 +36,7 @@ export const profileRecord = memberCardRecord.extend({
 })
 
 export const queueEntryRecord = z.object({
+  id: idSchema,
   userId: idSchema,
   chapterId: idSchema.nullable(),
   state: z.enum(['waiting', 'matched', 'cancelled', 'expired']),

@@ -1,0 +1,3 @@
+export * from './http-app.js'
+export * from './router.js'
+export * from './static-files.js'
