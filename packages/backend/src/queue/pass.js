@@ -1,0 +1,159 @@
+// One pass over a pool: admits a batch of joins, expires old entries and pairs, in one transaction.
+import { createPairLookup, getNextDeadline, pairQueueEntries } from '@demitasse/core'
+import { v7 as generateOrderedId } from 'uuid'
+
+import { finishActivities, startActivities } from '../activities/index.js'
+import { buildCall, getSeats } from '../calls/index.js'
+import { createUserMessage } from '../realtime/index.js'
+import { getRefusalCode } from './admission.js'
+import * as store from './pass-store.js'
+import { lockPool } from './pool-lock.js'
+
+function serializeEntry({ id, userId, state, enqueuedAt, expiresAt, preferFitUntil }, chapterId) {
+  return {
+    id,
+    userId,
+    chapterId,
+    state,
+    enqueuedAt: new Date(enqueuedAt).toISOString(),
+    expiresAt: new Date(expiresAt).toISOString(),
+    preferFitUntil: preferFitUntil && new Date(preferFitUntil).toISOString(),
+  }
+}
+
+export function createPassRunner({ database, realtime, timings }, { calls }) {
+  const { fitOverrideMs } = timings
+
+  /** Returns `{socketClient, entry}` or `{refusalCode}` for each join, in order. */
+  function admitJoins(joins, members, { now, cardsByUserId }) {
+    const membersByUserId = new Map(members.map((member) => [member.userId, member]))
+    return joins.map(({ socketClient, preferFit }) => {
+      const { userId } = socketClient
+      const member = membersByUserId.get(userId)
+      const isBusy = member.isBusy || cardsByUserId.has(userId)
+      const refusalCode = isBusy ? 'already_busy' : getRefusalCode(member)
+      if (refusalCode) return { refusalCode }
+
+      cardsByUserId.set(userId, member.card)
+      const { focus, languages } = member.card
+      const entry = {
+        id: generateOrderedId(),
+        userId,
+        focus,
+        languages,
+        enqueuedAt: now,
+        expiresAt: now + timings.searchTimeoutMs,
+        preferFitUntil: preferFit && focus ? now + timings.fitPreferenceMs : null,
+      }
+      return { socketClient, entry }
+    })
+  }
+
+  /** Adds each member to the pass's `cardsByUserId` if available, or else `unavailableUserIds`. */
+  async function checkAvailability(entries, pass) {
+    const userIds = entries
+      .map((entry) => entry.userId)
+      .filter((userId) => !pass.cardsByUserId.has(userId))
+    for (const member of await store.selectMembers(pass.transaction, pass.chapterId, userIds)) {
+      if (member.isConnected && !getRefusalCode(member))
+        pass.cardsByUserId.set(member.userId, member.card)
+      else pass.unavailableUserIds.add(member.userId)
+    }
+  }
+
+  // Unpaired entries do not affect the result, so normally only the paired members are checked.
+  async function findPairs(entries, isProhibited, pass) {
+    const options = { now: pass.now, fitOverrideMs, isProhibited }
+    const pairs = pairQueueEntries(entries, options)
+    await checkAvailability(pairs.flat(), pass)
+    if (pass.unavailableUserIds.size === 0) return pairs
+
+    await checkAvailability(entries, pass)
+    return pairQueueEntries(
+      entries.filter((entry) => pass.cardsByUserId.has(entry.userId)),
+      options,
+    )
+  }
+
+  function applyOutcome(entry, callId, { now, unavailableUserIds }) {
+    if (callId) entry.state = 'matched'
+    else entry.state = entry.expiresAt <= now ? 'expired' : 'waiting'
+    entry.callId = callId
+    entry.isPaused = unavailableUserIds.has(entry.userId)
+    entry.dueAt = entry.state === 'waiting' ? getNextDeadline(entry, { now, fitOverrideMs }) : null
+  }
+
+  async function savePass({ admissions, waitingEntries, newCalls }, pass) {
+    const { transaction, chapterId, now, cardsByUserId } = pass
+    const changedEntries = waitingEntries.filter(
+      (entry) => !entry.isUnchanged || entry.callId || entry.isPaused,
+    )
+    const expiredEntries = waitingEntries.filter((entry) => entry.state === 'expired')
+    const activities = admissions.map(({ socketClient, entry }) =>
+      entry.callId
+        ? { ...socketClient, callId: entry.callId }
+        : { ...socketClient, entryId: entry.id },
+    )
+    const joinedSocketIds = new Map(activities.map(({ userId, socketId }) => [userId, socketId]))
+
+    await Promise.all([
+      startActivities(transaction, activities),
+      store.insertEntries(
+        transaction,
+        admissions.map(({ entry }) => entry),
+        pass,
+      ),
+      store.updateEntries(transaction, changedEntries, pass),
+      finishActivities(
+        transaction,
+        expiredEntries.map((entry) => entry.userId),
+      ),
+      calls.openCalls(transaction, newCalls, { now, chapterId, cardsByUserId, joinedSocketIds }),
+    ])
+    realtime.publishOnCommit(
+      transaction,
+      expiredEntries.map((entry) =>
+        createUserMessage(entry.userId, 'queue:expired', serializeEntry(entry, chapterId)),
+      ),
+    )
+  }
+
+  /** `joins` are `{socketClient, preferFit}`. Returns `{entry}` or `{refusalCode}` for each. */
+  return function runPass(chapterId, joins) {
+    const joinUserIds = joins.map((join) => join.socketClient.userId)
+    return database.runTransaction(async (transaction) => {
+      const [now, joinMembers, waitingEntries, prohibitions] = await Promise.all([
+        lockPool(transaction, chapterId),
+        store.selectMembers(transaction, chapterId, joinUserIds),
+        store.selectWaitingEntries(transaction, chapterId),
+        store.selectProhibitions(transaction, chapterId, joinUserIds),
+      ])
+      const pass = {
+        transaction,
+        chapterId,
+        now,
+        cardsByUserId: new Map(),
+        unavailableUserIds: new Set(),
+      }
+      for (const entry of waitingEntries) entry.isUnchanged = entry.dueAt > now
+
+      const results = admitJoins(joins, joinMembers, pass)
+      const admissions = results.filter((result) => result.entry)
+      const entries = [...waitingEntries, ...admissions.map(({ entry }) => entry)]
+      const unexpiredEntries = entries.filter((entry) => entry.expiresAt > now)
+      const newCalls = (
+        await findPairs(unexpiredEntries, createPairLookup(prohibitions), pass)
+      ).map(buildCall)
+
+      const callIdsByUserId = new Map(
+        newCalls.flatMap(getSeats).map((seat) => [seat.userId, seat.callId]),
+      )
+      for (const entry of entries) applyOutcome(entry, callIdsByUserId.get(entry.userId), pass)
+      await savePass({ admissions, waitingEntries, newCalls }, pass)
+
+      return results.map((result) =>
+        result.entry ? { entry: serializeEntry(result.entry, chapterId) } : result,
+      )
+    })
+  }
+}

@@ -1,0 +1,38 @@
+// SQL for queue entries outside a pass.
+export const NEXT_DEADLINE_SQL = "SELECT min(due_at) FROM queue_entries WHERE state = 'waiting'"
+
+/** The `queueEntryRecord` fields of `queue_entries`. */
+export const ENTRY_COLUMNS = `queue_entries.user_id AS "userId", chapter_id AS "chapterId", state,
+  enqueued_at AS "enqueuedAt", expires_at AS "expiresAt", prefer_fit_until AS "preferFitUntil"`
+
+export function selectWaitingEntry(client, userId) {
+  return client.queryRow(
+    `SELECT id, ${ENTRY_COLUMNS}
+     FROM activities JOIN queue_entries ON queue_entries.id = entry_id
+     WHERE activities.user_id = $1 AND state = 'waiting'`,
+    [userId],
+  )
+}
+
+export function selectDuePools(client) {
+  return client.queryRows(
+    `SELECT DISTINCT chapter_id AS "chapterId" FROM queue_entries
+     WHERE state = 'waiting' AND due_at <= now()`,
+  )
+}
+
+/** Returns null if the entry is no longer waiting. */
+export function cancelEntry(transaction, entryId) {
+  return transaction.queryRow(
+    `UPDATE queue_entries SET state = 'cancelled', closed_at = clock_timestamp(), due_at = NULL
+     WHERE id = $1 AND state = 'waiting' RETURNING id`,
+    [entryId],
+  )
+}
+
+export function markEntryDue(transaction, entryId) {
+  return transaction.queryRows(
+    "UPDATE queue_entries SET due_at = enqueued_at WHERE id = $1 AND state = 'waiting'",
+    [entryId],
+  )
+}

@@ -1,0 +1,76 @@
+// The room page. Embedded without a ticket it is the self-preview, and the app hands it a
+// `roomUrl` at the match. Opened at a `roomUrl`, it joins that call by itself.
+import { Manager } from 'socket.io-client'
+
+import { createCallSession } from './call-session.js'
+import { postStatus, subscribeToControls } from './frame-bridge.js'
+import { createLocalMedia } from './local-media.js'
+import { createSpareConnection } from './peer-link.js'
+import { renderView } from './view.js'
+
+const isOpenedWithTicket = location.hash !== ''
+// The manager connects at once, so the WebSocket is open before the match.
+const manager = new Manager({ transports: ['websocket'], reconnectionDelayMax: 2000 })
+const localMedia = createLocalMedia({ onChange: updatePage })
+let spareConnection = createSpareConnection()
+let session = null
+let controls = {
+  roomUrl: null,
+  isCapturing: false,
+  isMicrophoneOn: true,
+  isCameraOn: true,
+  isPaused: false,
+  previewBottomOffset: 20,
+}
+
+function takeConnection() {
+  const connection = spareConnection ?? createSpareConnection()
+  spareConnection = null
+  return connection
+}
+
+function updatePage() {
+  const connection = session?.getConnectionState() ?? 'idle'
+  if (connection === 'closed' && isOpenedWithTicket) localMedia.stopCapture()
+
+  const { tracks } = localMedia
+  if (tracks.audio) tracks.audio.enabled = controls.isMicrophoneOn && !controls.isPaused
+  if (tracks.video) tracks.video.enabled = controls.isCameraOn && !controls.isPaused
+
+  const link = session?.getLink()
+  const isLive = session?.isLive() ?? false
+  if (isLive) link?.sendTracks(tracks)
+  renderView({ controls, localTracks: tracks, remoteTracks: link?.remoteTracks, isLive })
+  postStatus({
+    ...localMedia.status,
+    connection,
+    isPartnerMicrophoneOn: link?.remoteEnabledKinds.audio ?? true,
+    isPartnerCameraOn: link?.remoteEnabledKinds.video ?? true,
+  })
+}
+
+function switchRoom(roomUrl) {
+  session?.close()
+  session = null
+  if (roomUrl) {
+    const ticket = new URL(roomUrl).hash.slice(1)
+    session = createCallSession({ manager, ticket, takeConnection, onChange: updatePage })
+  } else {
+    spareConnection ??= createSpareConnection()
+    manager.open()
+  }
+}
+
+function applyControls(nextControls) {
+  const hasRoomChanged = nextControls.roomUrl !== controls.roomUrl
+  controls = nextControls
+  if (controls.isCapturing) localMedia.startCapture()
+  else localMedia.stopCapture()
+  if (hasRoomChanged) switchRoom(controls.roomUrl)
+  updatePage()
+}
+
+subscribeToControls(applyControls)
+applyControls(
+  isOpenedWithTicket ? { ...controls, roomUrl: location.href, isCapturing: true } : controls,
+)
