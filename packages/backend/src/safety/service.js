@@ -1,0 +1,54 @@
+// Rules for reports and blocks. The other member receives no event about either.
+import { selectOwnCall } from '../calls/index.js'
+import { declineRequestsBetween, lockPair } from '../connections/index.js'
+import { lockAllPairing } from '../database/index.js'
+import { requireFound } from '../errors.js'
+import { deleteNotificationsBetween } from '../notifications/index.js'
+import { createDataChangedMessage } from '../realtime/index.js'
+import * as store from './store.js'
+
+const CHANGED_TOPICS = ['connections', 'threads', 'notifications', 'chapters']
+
+export function createSafetyService({ database, realtime }, { calls, queue }) {
+  async function separateMembers(transaction, { ownerId, targetId, kind }) {
+    requireFound(targetId !== ownerId && (await store.hasUser(transaction, targetId)))
+    await lockAllPairing(transaction)
+    await lockPair(transaction, ownerId, targetId)
+    await Promise.all([
+      store.insertSeparation(transaction, { ownerId, targetId, kind }),
+      declineRequestsBetween(transaction, ownerId, targetId),
+    ])
+    await calls.closeCurrentCall(transaction, ownerId, (call) => call.partnerId === targetId)
+    await deleteNotificationsBetween(transaction, ownerId, targetId)
+    realtime.publishOnCommit(transaction, [createDataChangedMessage(ownerId, CHANGED_TOPICS)])
+  }
+
+  function reportMember(userId, report) {
+    return database.runTransaction(async (transaction) => {
+      if (report.callId) {
+        const call = await selectOwnCall(transaction, { callId: report.callId, userId })
+        requireFound(call?.partnerId === report.reportedId)
+      }
+      await separateMembers(transaction, {
+        ownerId: userId,
+        targetId: report.reportedId,
+        kind: 'report',
+      })
+      return store.insertReport(transaction, userId, report)
+    })
+  }
+
+  function blockMember(ownerId, targetId) {
+    return database.runTransaction((transaction) =>
+      separateMembers(transaction, { ownerId, targetId, kind: 'block' }),
+    )
+  }
+
+  async function unblockMember(ownerId, targetId) {
+    await store.deleteBlock(database, { ownerId, targetId })
+    realtime.publishMessages([createDataChangedMessage(ownerId, CHANGED_TOPICS)])
+    await queue.recheckSearch(ownerId)
+  }
+
+  return { reportMember, blockMember, unblockMember }
+}
