@@ -1,0 +1,22 @@
+import which from 'which'
+
+import { SetupError } from './setup-error.js'
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome']
+
+/** Playwright launch options for the system's Chromium with a synthetic camera and microphone. */
+export function getChromiumOptions() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ||
+    EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean)
+  if (!executablePath)
+    throw new SetupError('Chromium is not on the PATH. Set CHROMIUM_PATH to its executable.')
+  return {
+    executablePath,
+    args: [
+      '--use-fake-device-for-media-stream',
+      '--allow-loopback-in-peer-connection',
+      '--disable-quic',
+    ],
+  }
+}

@@ -1,0 +1,16 @@
+export function extractCode(text) {
+  return text.match(/code is (\d{6})/)[1]
+}
+
+/** A stand-in for the mail interface that keeps messages in memory, newest first. */
+export function createMemoryMailer({ onMail } = {}) {
+  const messages = []
+  return {
+    messages,
+    async sendMail(message) {
+      messages.unshift({ ...message, sentAt: new Date() })
+      onMail?.(message)
+    },
+    readCode: (email) => extractCode(messages.find((message) => message.to === email).text),
+  }
+}

@@ -1,0 +1,53 @@
+// The real, assembled server in the test's own process, on a throw-away database.
+import { createLogger, startServer } from '@demitasse/backend'
+
+import { createMemoryMailer } from '../../dev/lib/memory-mailer.js'
+import { createMemberFactory } from './member-factory.js'
+import { findFreePort } from './ports.js'
+import { buildServerDependencies } from './server-dependencies.js'
+import { createTestDatabase } from './test-database.js'
+
+const ERROR_LEVEL = 50
+
+export async function startTestServer({ pushChannel, ...options } = {}) {
+  const database = await createTestDatabase()
+  const port = await findFreePort()
+  const mailer = createMemoryMailer()
+  const logLines = []
+  const dependencies = {
+    ...buildServerDependencies({ ...options, databaseUrl: database.url, port }),
+    logger: createLogger({ destination: { write: (line) => logLines.push(line) } }),
+    mailer,
+    pushChannel,
+  }
+  let server = await startServer(dependencies)
+  const endpoint = { url: `http://127.0.0.1:${port}`, readCode: mailer.readCode }
+
+  return {
+    ...endpoint,
+    ...createMemberFactory(endpoint),
+    port,
+    mailer,
+    logLines,
+    queryRows: database.queryRows,
+    listErrorLogs: () => logLines.filter((line) => JSON.parse(line).level >= ERROR_LEVEL),
+    async restart() {
+      await server.close()
+      server = await startServer(dependencies)
+    },
+    async close() {
+      await server.close()
+      await database.drop()
+    },
+  }
+}
+
+/** Starts a server that lives as long as the `node:test` context. */
+export async function setUpServer(context, options) {
+  const server = await startTestServer(options)
+  context.after(async () => {
+    for (const line of server.listErrorLogs()) context.diagnostic(line)
+    await server.close()
+  })
+  return server
+}
