@@ -12,8 +12,9 @@ export const frameControlsMessage = z.object({
   previewBottomOffset: z.number(),
 })
 
-/** Page to app. `capture` is `idle` until the page receives controls with `isCapturing`. */
+/** Page to app. `pageId` changes with each page load, which then needs the controls again. */
 export const frameStatusMessage = z.object({
+  pageId: z.number(),
   capture: z.enum(['idle', 'starting', 'ready', 'denied', 'missing', 'busy']),
   isMicrophoneDetected: z.boolean(),
   connection: z.enum(['idle', 'connecting', 'connected', 'closed']),

@@ -38,7 +38,7 @@ function removeDuplicates(values, getKey = (value) => value) {
 function createListSchema(itemSchema, { maxCount, noun, getKey }) {
   return z
     .array(itemSchema)
-    .overwrite((values) => removeDuplicates(values, getKey))
+    .overwrite((values) => removeDuplicates(values.filter(Boolean), getKey))
     .max(maxCount, `Add up to ${maxCount} ${noun}.`)
     .default([])
 }
@@ -65,7 +65,7 @@ export const signUpInput = z.object({
   birthDate: z.iso.date(BIRTH_DATE_MESSAGE).refine((date) => date >= '1900', BIRTH_DATE_MESSAGE),
 })
 
-export const interestInput = createLineSchema({
+const interestSchema = createLineSchema({
   maxLength: LIMITS.interestLength,
   requiredMessage: 'Type an interest.',
 })
@@ -76,13 +76,14 @@ const languageSchema = z
   .toLowerCase()
   .refine(isLanguageCode, 'Pick a language from the list.')
 
+// A blank link is valid, and `createListSchema` drops it.
 const linkSchema = z
   .string()
-  .refine((text) => normalizeLink(text) !== null, {
-    error: 'Enter a web address like linkedin.com/in/you.',
-    abort: true,
-  })
-  .overwrite(normalizeLink)
+  .overwrite((text) => normalizeLink(text) ?? text.trim())
+  .refine(
+    (text) => text === '' || normalizeLink(text) !== null,
+    'Enter a web address like linkedin.com/in/you.',
+  )
   .max(LIMITS.linkLength, `Use a link of ${LIMITS.linkLength} characters or fewer.`)
 
 export const profileInput = z.object({
@@ -94,7 +95,7 @@ export const profileInput = z.object({
   company: createLineSchema({ maxLength: LIMITS.companyLength }),
   intro: createParagraphsSchema({ maxLength: LIMITS.introLength }),
   focus: focusSchema.default(null),
-  interests: createListSchema(interestInput, {
+  interests: createListSchema(interestSchema, {
     maxCount: LIMITS.interestCount,
     noun: 'interests',
     getKey: foldText,

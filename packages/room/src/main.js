@@ -43,6 +43,7 @@ function updatePage() {
   renderView({ controls, localTracks: tracks, remoteTracks: link?.remoteTracks, isLive })
   postStatus({
     ...localMedia.status,
+    pageId: performance.timeOrigin,
     connection,
     isPartnerMicrophoneOn: link?.remoteEnabledKinds.audio ?? true,
     isPartnerCameraOn: link?.remoteEnabledKinds.video ?? true,

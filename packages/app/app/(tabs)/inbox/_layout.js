@@ -1,0 +1,1 @@
+export { InboxTabs as default } from '@/components/inbox/InboxTabs'

@@ -1,0 +1,1 @@
+export { JoinChapterScreen as default } from '@/components/chapters/JoinChapterScreen'

@@ -1,0 +1,1 @@
+export { NewChapterScreen as default } from '@/components/chapters/NewChapterScreen'

@@ -1,0 +1,106 @@
+import { RoomFrame, useKeepAwake } from '@demitasse/platform'
+import { useEffect, useState } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useDispatch } from 'react-redux'
+
+import { CallOverlay } from '@/components/call/CallOverlay'
+import { EventLobby } from '@/components/events/EventLobby'
+import { meetingActions } from '@/lib/meeting/slice'
+import { useRuntime } from '@/lib/runtime-context'
+
+import { PROBLEMS } from './problems'
+import { SearchAnimation } from './SearchAnimation'
+import { SearchDetails } from './SearchDetails'
+
+// The size of the search animation relative to the self-preview at its center.
+const ANIMATION_SCALE = 1.5
+
+export function isCameraPhase(phase) {
+  return phase === 'searching' || phase === 'call' || phase === 'event_lobby'
+}
+
+function usePreviewSize({ phase, call }) {
+  const { height } = useWindowDimensions()
+  const isFeedbackShown = phase === 'event_lobby' && call?.state === 'ended'
+  return isFeedbackShown ? 56 : Math.min(176, Math.round(height * 0.2))
+}
+
+/**
+ * The phases that use the camera. The room frame keeps its position in the tree while it grows
+ * from the round self-preview to the full-screen call, so the page is never reloaded.
+ */
+export function CameraStage({ phase, entry, call, event, isPaused, onReport }) {
+  const dispatch = useDispatch()
+  const { apiUrl } = useRuntime()
+  const insets = useSafeAreaInsets()
+  const previewSize = usePreviewSize({ phase, call })
+  const [roomStatus, setRoomStatus] = useState({})
+  const [devices, setDevices] = useState({ isMicrophoneOn: true, isCameraOn: true })
+  const [previewBottomOffset, setPreviewBottomOffset] = useState(0)
+  const isVisible = isCameraPhase(phase)
+  const isInCall = phase === 'call'
+  const captureProblem = roomStatus.capture in PROBLEMS ? roomStatus.capture : null
+  useKeepAwake()
+
+  // In a call the page keeps retrying instead, because the credit is already spent.
+  useEffect(() => {
+    if (captureProblem && isVisible && !isInCall)
+      dispatch(meetingActions.problemOccurred({ kind: captureProblem }))
+  }, [captureProblem, dispatch, isInCall, isVisible])
+
+  const previewAreaStyle = { height: previewSize * ANIMATION_SCALE, marginTop: previewSize / 5 }
+  const previewStyle = { width: previewSize, height: previewSize, borderRadius: previewSize / 2 }
+  const controls = {
+    ...devices,
+    isPaused,
+    previewBottomOffset,
+    isCapturing: isVisible,
+    roomUrl: isInCall ? call.roomUrl : null,
+  }
+
+  return (
+    <View
+      role="main"
+      aria-hidden={!isVisible}
+      className={`absolute inset-0 bg-background ${isVisible ? '' : 'opacity-0'}`}
+      style={{
+        paddingTop: insets.top,
+        paddingBottom: insets.bottom,
+        pointerEvents: isVisible ? 'auto' : 'none',
+      }}
+    >
+      <View
+        className="items-center justify-center"
+        style={isInCall ? StyleSheet.absoluteFill : previewAreaStyle}
+      >
+        {phase === 'searching' && (
+          <SearchAnimation entry={entry} size={previewSize * ANIMATION_SCALE} />
+        )}
+        <View
+          className="pointer-events-none overflow-hidden bg-surface"
+          style={isInCall ? StyleSheet.absoluteFill : previewStyle}
+        >
+          <RoomFrame origin={apiUrl} controls={controls} onStatus={setRoomStatus} />
+        </View>
+      </View>
+      {phase === 'searching' && <SearchDetails entry={entry} roomStatus={roomStatus} />}
+      {phase === 'event_lobby' && (
+        <EventLobby event={event} call={call} roomStatus={roomStatus} onReport={onReport} />
+      )}
+      {isInCall && (
+        <CallOverlay
+          key={call.callId}
+          call={call}
+          event={event}
+          roomStatus={roomStatus}
+          hasCaptureProblem={captureProblem !== null}
+          devices={devices}
+          onDevicesChange={setDevices}
+          onPanelHeightChange={setPreviewBottomOffset}
+          onReport={onReport}
+        />
+      )}
+    </View>
+  )
+}

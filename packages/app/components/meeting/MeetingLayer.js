@@ -1,0 +1,80 @@
+import { useEffect, useState } from 'react'
+import { Keyboard, View } from 'react-native'
+import { useSelector } from 'react-redux'
+
+import { EventSummary } from '@/components/events/EventSummary'
+import { FeedbackScreen } from '@/components/feedback/FeedbackScreen'
+import { ReportSheet } from '@/components/safety/ReportSheet'
+import { selectMeeting, selectPhase } from '@/lib/meeting/selectors'
+import { useMeetingActions } from '@/lib/meeting/use-meeting-actions'
+
+import { CameraStage, isCameraPhase } from './CameraStage'
+import { NoMatchScreen } from './NoMatchScreen'
+import { NoShowScreen } from './NoShowScreen'
+import { PermissionScreen } from './PermissionScreen'
+import { ProblemScreen } from './ProblemScreen'
+
+// A WebView can keep the camera open after it unmounts, so the page gets time to stop its tracks.
+const CAPTURE_RELEASE_MS = 400
+
+const SCREENS_BY_PHASE = {
+  permission: PermissionScreen,
+  problem: ProblemScreen,
+  no_match: NoMatchScreen,
+  no_show: NoShowScreen,
+  feedback: FeedbackScreen,
+  event_summary: EventSummary,
+}
+
+/** Returns true while `isActive` is true, and for `delayMs` afterwards. */
+function useDelayedRelease(isActive, delayMs) {
+  const [wasActive, setWasActive] = useState(isActive)
+  useEffect(() => {
+    const timer = setTimeout(() => setWasActive(isActive), isActive ? 0 : delayMs)
+    return () => clearTimeout(timer)
+  }, [isActive, delayMs])
+  return isActive || wasActive
+}
+
+/** Draws the meeting reducer's phase over the navigator. */
+export function MeetingLayer() {
+  const meeting = useSelector(selectMeeting)
+  const phase = useSelector(selectPhase)
+  const { dismissCall } = useMeetingActions()
+  const isStageMounted = useDelayedRelease(isCameraPhase(phase), CAPTURE_RELEASE_MS)
+  // Held here so that the report form outlives the call.
+  const [reportedCall, setReportedCall] = useState(null)
+  const isIdle = phase === 'idle'
+  const PhaseScreen = SCREENS_BY_PHASE[phase]
+  const reportCall = () => setReportedCall(meeting.call)
+
+  useEffect(() => {
+    if (!isIdle) Keyboard.dismiss()
+  }, [isIdle])
+
+  return (
+    <>
+      {isStageMounted && (
+        <CameraStage
+          {...meeting}
+          phase={phase}
+          isPaused={reportedCall !== null}
+          onReport={reportCall}
+        />
+      )}
+      {PhaseScreen && (
+        <View role="main" className="absolute inset-0">
+          <PhaseScreen {...meeting} onReport={reportCall} />
+        </View>
+      )}
+      {reportedCall && (
+        <ReportSheet
+          member={reportedCall.partner}
+          callId={reportedCall.callId}
+          onSubmitted={() => dismissCall(reportedCall.callId)}
+          onClose={() => setReportedCall(null)}
+        />
+      )}
+    </>
+  )
+}

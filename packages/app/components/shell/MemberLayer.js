@@ -1,0 +1,33 @@
+import { useEffect } from 'react'
+import { View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useSelector } from 'react-redux'
+
+import { MeetingLayer } from '@/components/meeting/MeetingLayer'
+import { COLUMN_CLASSES } from '@/components/ui'
+import { WatchAlertBanner } from '@/components/watch/WatchAlertBanner'
+import { useRuntime } from '@/lib/runtime-context'
+import { selectSession } from '@/lib/session/slice'
+
+import { NotificationBanner } from './NotificationBanner'
+import { PushBridge } from './PushBridge'
+
+/** What runs above every screen for an active member: the socket, the meeting flow and banners. */
+export function MemberLayer() {
+  const { pushChannel, socketLink } = useRuntime()
+  const { token } = useSelector(selectSession)
+  const insets = useSafeAreaInsets()
+
+  useEffect(() => socketLink.openConnection(token), [socketLink, token])
+
+  return (
+    <>
+      {pushChannel && <PushBridge pushChannel={pushChannel} />}
+      <MeetingLayer />
+      <View className={`${COLUMN_CLASSES} absolute gap-2`} style={{ top: insets.top + 8 }}>
+        <WatchAlertBanner />
+        <NotificationBanner />
+      </View>
+    </>
+  )
+}

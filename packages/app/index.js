@@ -1,0 +1,8 @@
+// The production entry point.
+import '@expo/metro-runtime'
+
+import { registerRootComponent } from 'expo'
+
+import { App } from './App'
+
+registerRootComponent(App)

@@ -1,0 +1,2 @@
+/** Null because this is already the installed app. */
+export const openInInstalledApp = null

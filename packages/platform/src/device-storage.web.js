@@ -1,0 +1,2 @@
+/** Synchronous string storage for the offline cache and the outbox. */
+export const deviceStorage = window.localStorage

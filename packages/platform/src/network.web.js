@@ -1,0 +1,6 @@
+export function subscribeToNetwork(onChange) {
+  const controller = new AbortController()
+  window.addEventListener('online', () => onChange(true), { signal: controller.signal })
+  window.addEventListener('offline', () => onChange(false), { signal: controller.signal })
+  return () => controller.abort()
+}

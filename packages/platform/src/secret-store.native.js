@@ -1,0 +1,3 @@
+import { deleteItemAsync, getItem, setItem } from 'expo-secure-store'
+
+export const secretStore = { getItem, setItem, removeItem: deleteItemAsync }
