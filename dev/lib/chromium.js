@@ -4,6 +4,20 @@ import { SetupError } from './setup-error.js'
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome']
 
+// Each new window would render browser UI in extra processes or contact Google's services.
+const DISABLED_FEATURES = [
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  'WebUIReloadButton',
+  'AutofillServerCommunication',
+  'MediaRouter',
+  'OptimizationHints',
+  'Translate',
+]
+
 /** Playwright launch options for the system's Chromium with a synthetic camera and microphone. */
 export function getChromiumOptions() {
   const executablePath =
@@ -17,6 +31,8 @@ export function getChromiumOptions() {
       '--use-fake-device-for-media-stream',
       '--allow-loopback-in-peer-connection',
       '--disable-quic',
+      '--disable-gpu',
+      `--disable-features=${DISABLED_FEATURES}`,
     ],
   }
 }

@@ -36,6 +36,7 @@ export async function createConnection(serverUrl, [sender, recipient]) {
   const callId = await completeCall(serverUrl, [sender, recipient])
   const request = await sender.api.createConnectionRequest({ body: { callId } })
   await recipient.api.acceptConnectionRequest({ params: request })
+  for (const client of [sender, recipient]) await client.sendEvent('activity:dismiss')
   return createPairId(sender.id, recipient.id)
 }
 

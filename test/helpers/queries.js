@@ -43,3 +43,15 @@ export async function getEntryState(client) {
   const { entry } = await client.sendEvent('activity:sync')
   return entry?.state ?? null
 }
+
+export function waitForWaitingEntry(database) {
+  return waitUntil(() => countRows(database, "queue_entries WHERE state = 'waiting'"))
+}
+
+/** Waits for a search to begin and moves its expiry to now. */
+export async function expireSearches(database) {
+  await waitForWaitingEntry(database)
+  await database.queryRows(
+    "UPDATE queue_entries SET expires_at = now(), due_at = now() WHERE state = 'waiting'",
+  )
+}

@@ -14,6 +14,7 @@ export function createPeerLink({ connection, rtcConfiguration, isOfferer, sendSi
   const remoteTracks = { audio: null, video: null }
   const remoteEnabledKinds = { audio: true, video: true }
   const earlyCandidates = []
+  let announcedKinds = null
 
   connection.onconnectionstatechange = onChange
   connection.onicecandidate = ({ candidate }) => {
@@ -52,8 +53,10 @@ export function createPeerLink({ connection, rtcConfiguration, isOfferer, sendSi
       const track = tracks[receiver.track.kind]
       if (sender.track !== track) sender.replaceTrack(track)
     }
-    if (channel.readyState === 'open')
-      channel.send(KINDS.filter((kind) => tracks[kind]?.enabled).join())
+    const enabledKinds = KINDS.filter((kind) => tracks[kind]?.enabled).join()
+    if (channel.readyState !== 'open' || enabledKinds === announcedKinds) return
+    announcedKinds = enabledKinds
+    channel.send(enabledKinds)
   }
 
   if (isOfferer) {

@@ -1,36 +1,15 @@
 import { COLORS } from '@demitasse/core'
-import { useEffect } from 'react'
-import { StyleSheet, View } from 'react-native'
-import Animated, {
-  Easing,
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated'
+import { lazy, Suspense } from 'react'
+import { View } from 'react-native'
 import Svg, { Circle } from 'react-native-svg'
 
 import { useSecondsUntil } from '@/lib/realtime/hooks'
 
-const PULSE_DURATION_MS = 3200
-const PULSE_OFFSETS = [0, 1 / 3, 2 / 3]
 const RING_WIDTH = 4
 
-function Pulse({ cycle, offset, size }) {
-  const animatedStyle = useAnimatedStyle(() => {
-    const progress = (cycle.get() + offset) % 1
-    return { opacity: 0.22 * (1 - progress), transform: [{ scale: 0.7 + 0.3 * progress }] }
-  })
-  return (
-    <Animated.View
-      style={[
-        StyleSheet.absoluteFill,
-        { borderRadius: size / 2, backgroundColor: COLORS.accent },
-        animatedStyle,
-      ]}
-    />
-  )
-}
+// Loading on demand keeps Reanimated out of the web client's first download. The pulses are
+// decorative, so a failed download leaves them out.
+const SearchPulses = lazy(() => import('./SearchPulses').catch(() => ({ default: () => null })))
 
 function ProgressRing({ entry, size }) {
   const remainingSeconds = useSecondsUntil(entry?.expiresAt)
@@ -64,18 +43,9 @@ function ProgressRing({ entry, size }) {
 
 /** Pulses around the self-preview, and a ring that fills as the search runs out. */
 export function SearchAnimation({ entry, size }) {
-  const cycle = useSharedValue(0)
-
-  // Reanimated skips the animation when the system asks for reduced motion.
-  useEffect(() => {
-    cycle.set(withRepeat(withTiming(1, { duration: PULSE_DURATION_MS, easing: Easing.linear }), -1))
-  }, [cycle])
-
   return (
     <View aria-hidden className="absolute" style={{ width: size, height: size }}>
-      {PULSE_OFFSETS.map((offset) => (
-        <Pulse key={offset} cycle={cycle} offset={offset} size={size} />
-      ))}
+      <Suspense>{entry?.state === 'waiting' && <SearchPulses size={size} />}</Suspense>
       <ProgressRing entry={entry} size={size} />
     </View>
   )

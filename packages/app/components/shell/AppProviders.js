@@ -1,7 +1,6 @@
-import { getApiUrl } from '@demitasse/platform'
+import { GestureRoot, getApiUrl } from '@demitasse/platform'
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client'
 import { useState } from 'react'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { Provider as StoreProvider } from 'react-redux'
 
 import { PERSIST_OPTIONS } from '@/lib/api/query-client'
@@ -11,7 +10,7 @@ import { RuntimeContext } from '@/lib/runtime-context'
 export function AppProviders({ apiUrl = getApiUrl(), pushChannel, children }) {
   const [runtime] = useState(() => createRuntime({ apiUrl, pushChannel }))
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <RuntimeContext value={runtime}>
         <StoreProvider store={runtime.store}>
           <PersistQueryClientProvider
@@ -22,6 +21,6 @@ export function AppProviders({ apiUrl = getApiUrl(), pushChannel, children }) {
           </PersistQueryClientProvider>
         </StoreProvider>
       </RuntimeContext>
-    </GestureHandlerRootView>
+    </GestureRoot>
   )
 }

@@ -1,0 +1,1 @@
+module.exports = require('@demitasse/app/create-metro.config')(__dirname)

@@ -1,0 +1,2 @@
+// The browser provides the navigation gestures.
+export { Fragment as GestureRoot } from 'react'

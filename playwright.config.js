@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test'
+
+import { getChromiumOptions } from './dev/lib/chromium.js'
+
+export default defineConfig({
+  fullyParallel: true,
+  workers: 3,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    launchOptions: getChromiumOptions(),
+    viewport: { width: 390, height: 844 },
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'app', testDir: 'test/e2e' },
+    { name: 'relay', testDir: 'test/relay' },
+  ],
+})

@@ -1,0 +1,35 @@
+/**
+ * Lets a test cut the page off from the API and sockets while the app's own files still load,
+ * as they do for an installed app. Call it before the page navigates.
+ */
+async function installNetworkSwitch(page) {
+  const sockets = []
+  let isOffline = false
+
+  await page.route(
+    (url) => !url.pathname.startsWith('/app'),
+    (route) => (isOffline ? route.abort() : route.fallback()),
+  )
+  await page.routeWebSocket(/socket\.io/, (socket) => {
+    if (isOffline) socket.close()
+    else sockets.push(socket.connectToServer(), socket)
+  })
+
+  return {
+    async goOffline() {
+      isOffline = true
+      await Promise.all(sockets.splice(0).map((socket) => socket.close()))
+    },
+    goOnline() {
+      isOffline = false
+    },
+  }
+}
+
+/** Opens the app with a network switch and returns `{page, goOffline, goOnline}`. */
+export async function openWithNetworkSwitch(openApp, member, options) {
+  let networkSwitch
+  const preparePage = async (page) => (networkSwitch = await installNetworkSwitch(page))
+  const page = await openApp(member, { ...options, preparePage })
+  return { page, ...networkSwitch }
+}
