@@ -10,6 +10,7 @@ import {
   startSearch,
 } from './support/actions.js'
 import { expect, test } from './support/fixtures.js'
+import { dropSocketMessages } from './support/network.js'
 import {
   countOpenTracks,
   getRoomFrame,
@@ -67,11 +68,7 @@ test('Cancel ends the search and releases the camera', async ({ server, openNewM
 })
 
 test('no media is sent before the call is live', async ({ server, openNewMember }) => {
-  const preparePage = (page) =>
-    page.routeWebSocket(/socket\.io/, (socket) => {
-      const upstream = socket.connectToServer()
-      socket.onMessage((message) => message.includes('room:connected') || upstream.send(message))
-    })
+  const preparePage = (page) => dropSocketMessages(page, 'room:connected')
   const members = await Promise.all([openNewMember({}, { preparePage }), openNewMember()])
 
   for (const { page } of members) await startSearch(page)
@@ -163,12 +160,14 @@ test.describe('with a short connect timeout', () => {
     await expectHeading(member.page, 'Looking for someone to meet')
   })
 
-  test('a room page that never loads fails the call for free', async ({
+  test('a room page that never connects fails the call for free', async ({
     server,
     openNewMember,
   }) => {
-    const member = await openNewMember()
-    await member.page.route('**/room', (route) => route.abort())
+    const member = await openNewMember(
+      {},
+      { preparePage: (page) => dropSocketMessages(page, '/room') },
+    )
     await (await server.createMember()).sendEvent('queue:join')
 
     await startSearch(member.page)

@@ -1,13 +1,22 @@
 // One seat in one call: signaling, rebuilding the peer connection, and stopping at the deadline.
 import { ROOM_NAMESPACE } from '@demitasse/protocol'
+import { Manager } from 'socket.io-client'
 
-import { createPeerLink } from './peer-link.js'
+import { createPeerConnection, createPeerLink } from './peer-link.js'
 
 // How long a peer connection may stay unconnected before both seats rebuild it.
 const RESTART_TIMEOUT_MS = 7000
 const REJOIN_DELAY_MS = 1000
 
-export function createCallSession({ manager, ticket, takeConnection, onChange }) {
+/** Opens the WebSocket and starts the browser's WebRTC threads for one session, before its match. */
+export function prepareTransports() {
+  return {
+    manager: new Manager({ transports: ['websocket'], reconnectionDelayMax: 2000 }),
+    firstConnection: createPeerConnection(),
+  }
+}
+
+export function createCallSession({ manager, firstConnection, ticket, onChange }) {
   const signalsByEpoch = new Map()
   let link = null
   let epoch = 0
@@ -52,7 +61,7 @@ export function createCallSession({ manager, ticket, takeConnection, onChange })
     epoch = state.epoch
     wasConnected = false
     link = createPeerLink({
-      connection: takeConnection(),
+      connection: link ? createPeerConnection() : firstConnection,
       rtcConfiguration: state.rtcConfiguration,
       isOfferer: state.isOfferer,
       sendSignal: (signal) => emitIfConnected('room:signal', { ...signal, epoch: state.epoch }),

@@ -1,18 +1,13 @@
 // The room page. Embedded without a ticket it is the self-preview, and the app hands it a
 // `roomUrl` at the match. Opened at a `roomUrl`, it joins that call by itself.
-import { Manager } from 'socket.io-client'
-
-import { createCallSession } from './call-session.js'
+import { createCallSession, prepareTransports } from './call-session.js'
 import { postStatus, subscribeToControls } from './frame-bridge.js'
 import { createLocalMedia } from './local-media.js'
-import { createSpareConnection } from './peer-link.js'
 import { renderView } from './view.js'
 
 const isOpenedWithTicket = location.hash !== ''
-// The manager connects at once, so the WebSocket is open before the match.
-const manager = new Manager({ transports: ['websocket'], reconnectionDelayMax: 2000 })
 const localMedia = createLocalMedia({ onChange: updatePage })
-let spareConnection = createSpareConnection()
+let preparedTransports = prepareTransports()
 let session = null
 let controls = {
   roomUrl: null,
@@ -21,12 +16,6 @@ let controls = {
   isCameraOn: true,
   isPaused: false,
   previewBottomOffset: 20,
-}
-
-function takeConnection() {
-  const connection = spareConnection ?? createSpareConnection()
-  spareConnection = null
-  return connection
 }
 
 function updatePage() {
@@ -53,13 +42,11 @@ function updatePage() {
 function switchRoom(roomUrl) {
   session?.close()
   session = null
-  if (roomUrl) {
-    const ticket = new URL(roomUrl).hash.slice(1)
-    session = createCallSession({ manager, ticket, takeConnection, onChange: updatePage })
-  } else {
-    spareConnection ??= createSpareConnection()
-    manager.open()
-  }
+  preparedTransports ??= prepareTransports()
+  if (!roomUrl) return
+  const ticket = new URL(roomUrl).hash.slice(1)
+  session = createCallSession({ ...preparedTransports, ticket, onChange: updatePage })
+  preparedTransports = null
 }
 
 function applyControls(nextControls) {

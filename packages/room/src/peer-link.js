@@ -2,8 +2,7 @@
 const KINDS = ['audio', 'video']
 const BASE_CONFIGURATION = { bundlePolicy: 'max-bundle' }
 
-/** Creating a connection starts the browser's WebRTC threads, so the page does it before a match. */
-export function createSpareConnection() {
+export function createPeerConnection() {
   return new RTCPeerConnection(BASE_CONFIGURATION)
 }
 

@@ -33,3 +33,11 @@ export async function openWithNetworkSwitch(openApp, member, options) {
   const page = await openApp(member, { ...options, preparePage })
   return { page, ...networkSwitch }
 }
+
+/** Discards the page's outgoing socket messages that contain `text`. */
+export function dropSocketMessages(page, text) {
+  return page.routeWebSocket(/socket\.io/, (socket) => {
+    const upstream = socket.connectToServer()
+    socket.onMessage((message) => message.includes(text) || upstream.send(message))
+  })
+}

@@ -1,6 +1,6 @@
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
 
-import { Icon, Text } from '@/components/ui'
+import { Icon, Text, Touchable } from '@/components/ui'
 
 const APPEARANCES = {
   normal: { background: 'bg-highest', color: 'primary' },
@@ -11,19 +11,14 @@ const APPEARANCES = {
 function ControlButton({ icon, label, appearance = 'normal', onPress }) {
   const { background, color } = APPEARANCES[appearance]
   return (
-    <Pressable
-      role="button"
-      aria-label={label}
-      onPress={() => onPress()}
-      className="flex-1 items-center gap-1 active:opacity-70"
-    >
+    <Touchable aria-label={label} onPress={onPress} className="flex-1 items-center gap-1">
       <View className={`h-14 w-14 items-center justify-center rounded-full ${background}`}>
         <Icon name={icon} size={22} color={color} />
       </View>
       <Text variant="caption" isCentered>
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   )
 }
 

@@ -29,14 +29,7 @@ function Notice({ text }) {
   )
 }
 
-export function CallOverlay({
-  call,
-  event,
-  roomStatus,
-  hasCaptureProblem,
-  onPanelHeightChange,
-  ...controlProps
-}) {
+export function CallOverlay({ call, event, roomStatus, onPanelHeightChange, ...controlProps }) {
   const insets = useSafeAreaInsets()
   const { endCall } = useMeetingActions()
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false)
@@ -51,7 +44,9 @@ export function CallOverlay({
         <Scrim edge="top" />
         <View className={`${COLUMN_CLASSES} gap-2`}>
           <PartnerHeader call={call} event={event} />
-          {hasCaptureProblem && <Notice text="Your camera or microphone is unavailable" />}
+          {roomStatus.hasCaptureProblem && (
+            <Notice text="Your camera or microphone is unavailable" />
+          )}
           {roomStatus.isPartnerMicrophoneOn === false && (
             <Notice text="Their microphone is muted" />
           )}

@@ -20,6 +20,14 @@ export function Composer({ threadId }) {
     setDraft('')
   }
 
+  // Only a browser reports `shiftKey`, so Enter on a phone's keyboard still adds a line.
+  function sendOnEnter(event) {
+    const { key, shiftKey, isComposing } = event.nativeEvent
+    if (key !== 'Enter' || shiftKey !== false || isComposing) return
+    event.preventDefault()
+    if (body) sendMessage()
+  }
+
   return (
     <>
       <ErrorText error={issue} />
@@ -31,6 +39,7 @@ export function Composer({ threadId }) {
           hasError={Boolean(issue)}
           value={draft}
           onChangeText={setDraft}
+          onKeyPress={sendOnEnter}
           className="max-h-32 min-w-0 flex-1 web:[field-sizing:content]"
         />
         <IconButton

@@ -56,7 +56,7 @@ export function EventLobby({ event, call, roomStatus, onReport }) {
       footer={
         <Button
           isCompact={hasFeedback}
-          variant={hasFeedback ? 'plain' : 'secondary'}
+          variant="secondary"
           label="Leave event"
           onPress={confirmExit}
         />

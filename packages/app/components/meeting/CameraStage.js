@@ -1,24 +1,20 @@
 import { RoomFrame, useKeepAwake } from '@demitasse/platform'
-import { useEffect, useState } from 'react'
+import { useState } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { useDispatch } from 'react-redux'
 
 import { CallOverlay } from '@/components/call/CallOverlay'
 import { EventLobby } from '@/components/events/EventLobby'
-import { meetingActions } from '@/lib/meeting/slice'
+import { isCameraPhase } from '@/lib/meeting/selectors'
+import { useRoomStatus } from '@/lib/meeting/use-room-status'
 import { useRuntime } from '@/lib/runtime-context'
 
-import { PROBLEMS } from './problems'
+import { PermissionPrompt } from './PermissionPrompt'
 import { SearchAnimation } from './SearchAnimation'
 import { SearchDetails } from './SearchDetails'
 
 // The size of the search animation relative to the self-preview at its center.
 const ANIMATION_SCALE = 1.5
-
-export function isCameraPhase(phase) {
-  return phase === 'searching' || phase === 'call' || phase === 'event_lobby'
-}
 
 function usePreviewSize({ phase, call }) {
   const { height } = useWindowDimensions()
@@ -30,24 +26,20 @@ function usePreviewSize({ phase, call }) {
  * The phases that use the camera. The room frame keeps its position in the tree while it grows
  * from the round self-preview to the full-screen call, so the page is never reloaded.
  */
-export function CameraStage({ phase, entry, call, event, isPaused, onReport }) {
-  const dispatch = useDispatch()
+export function CameraStage({ phase, startStep, entry, call, event, isPaused, onReport }) {
   const { apiUrl } = useRuntime()
   const insets = useSafeAreaInsets()
   const previewSize = usePreviewSize({ phase, call })
-  const [roomStatus, setRoomStatus] = useState({})
   const [devices, setDevices] = useState({ isMicrophoneOn: true, isCameraOn: true })
   const [previewBottomOffset, setPreviewBottomOffset] = useState(0)
   const isVisible = isCameraPhase(phase)
   const isInCall = phase === 'call'
-  const captureProblem = roomStatus.capture in PROBLEMS ? roomStatus.capture : null
+  const isCapturing = isVisible && startStep !== 'permission'
+  const [roomStatus, setRoomStatus] = useRoomStatus({
+    startStep,
+    isWaiting: isCapturing && !isInCall,
+  })
   useKeepAwake()
-
-  // In a call the page keeps retrying instead, because the credit is already spent.
-  useEffect(() => {
-    if (captureProblem && isVisible && !isInCall)
-      dispatch(meetingActions.problemOccurred({ kind: captureProblem }))
-  }, [captureProblem, dispatch, isInCall, isVisible])
 
   const previewAreaStyle = { height: previewSize * ANIMATION_SCALE, marginTop: previewSize / 5 }
   const previewStyle = { width: previewSize, height: previewSize, borderRadius: previewSize / 2 }
@@ -55,7 +47,7 @@ export function CameraStage({ phase, entry, call, event, isPaused, onReport }) {
     ...devices,
     isPaused,
     previewBottomOffset,
-    isCapturing: isVisible,
+    isCapturing,
     roomUrl: isInCall ? call.roomUrl : null,
   }
 
@@ -84,6 +76,7 @@ export function CameraStage({ phase, entry, call, event, isPaused, onReport }) {
           <RoomFrame origin={apiUrl} controls={controls} onStatus={setRoomStatus} />
         </View>
       </View>
+      {phase === 'preparing' && <PermissionPrompt />}
       {phase === 'searching' && <SearchDetails entry={entry} roomStatus={roomStatus} />}
       {phase === 'event_lobby' && (
         <EventLobby event={event} call={call} roomStatus={roomStatus} onReport={onReport} />
@@ -94,7 +87,6 @@ export function CameraStage({ phase, entry, call, event, isPaused, onReport }) {
           call={call}
           event={event}
           roomStatus={roomStatus}
-          hasCaptureProblem={captureProblem !== null}
           devices={devices}
           onDevicesChange={setDevices}
           onPanelHeightChange={setPreviewBottomOffset}

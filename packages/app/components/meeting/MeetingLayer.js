@@ -5,20 +5,18 @@ import { useSelector } from 'react-redux'
 import { EventSummary } from '@/components/events/EventSummary'
 import { FeedbackScreen } from '@/components/feedback/FeedbackScreen'
 import { ReportSheet } from '@/components/safety/ReportSheet'
-import { selectMeeting, selectPhase } from '@/lib/meeting/selectors'
+import { isCameraPhase, selectMeeting, selectPhase } from '@/lib/meeting/selectors'
 import { useMeetingActions } from '@/lib/meeting/use-meeting-actions'
 
-import { CameraStage, isCameraPhase } from './CameraStage'
+import { CameraStage } from './CameraStage'
 import { NoMatchScreen } from './NoMatchScreen'
 import { NoShowScreen } from './NoShowScreen'
-import { PermissionScreen } from './PermissionScreen'
 import { ProblemScreen } from './ProblemScreen'
 
 // A WebView can keep the camera open after it unmounts, so the page gets time to stop its tracks.
 const CAPTURE_RELEASE_MS = 400
 
 const SCREENS_BY_PHASE = {
-  permission: PermissionScreen,
   problem: ProblemScreen,
   no_match: NoMatchScreen,
   no_show: NoShowScreen,

@@ -16,7 +16,7 @@ function ProgressRing({ entry, size }) {
   const remainingFraction = entry
     ? (1000 * remainingSeconds) / (Date.parse(entry.expiresAt) - Date.parse(entry.enqueuedAt))
     : 1
-  const radius = size * 0.38
+  const radius = size * 0.365
   const circumference = 2 * Math.PI * radius
   const circleProps = {
     cx: size / 2,
@@ -28,6 +28,7 @@ function ProgressRing({ entry, size }) {
   return (
     <View className="-rotate-90">
       <Svg width={size} height={size}>
+        <Circle {...circleProps} r={radius + 2 * RING_WIDTH} fill={COLORS.background} />
         <Circle {...circleProps} stroke={COLORS.line} />
         <Circle
           {...circleProps}

@@ -15,7 +15,7 @@ const PULSE_OFFSETS = [0, 1 / 3, 2 / 3]
 function Pulse({ cycle, offset, size }) {
   const animatedStyle = useAnimatedStyle(() => {
     const progress = (cycle.get() + offset) % 1
-    return { opacity: 0.22 * (1 - progress), transform: [{ scale: 0.7 + 0.3 * progress }] }
+    return { opacity: 0.22 * (1 - progress), transform: [{ scale: 0.8 + 0.25 * progress }] }
   })
   return (
     <Animated.View

@@ -7,7 +7,7 @@ export function StageBody({ footer, children }) {
   return (
     <>
       <ScrollContent>{children}</ScrollContent>
-      <View className={`${COLUMN_CLASSES} gap-3 pb-4`}>{footer}</View>
+      <View className={`${COLUMN_CLASSES} gap-3 pb-4 pt-2`}>{footer}</View>
     </>
   )
 }

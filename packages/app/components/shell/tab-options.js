@@ -11,7 +11,12 @@ export const TAB_SCREEN_OPTIONS = {
   tabBarInactiveTintColor: COLORS.muted,
   tabBarLabelPosition: 'below-icon',
   tabBarLabelStyle: { fontSize: 11, lineHeight: 16 },
-  tabBarBadgeStyle: { color: COLORS.onAccent, fontFamily: FONT_FAMILIES.strong, fontSize: 11 },
+  tabBarBadgeStyle: {
+    end: -9,
+    color: COLORS.onAccent,
+    fontFamily: FONT_FAMILIES.strong,
+    fontSize: 11,
+  },
 }
 
 export function buildTabOptions(title, icon, unreadCount) {

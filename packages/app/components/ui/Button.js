@@ -1,8 +1,9 @@
 import { COLORS } from '@demitasse/core'
-import { ActivityIndicator, Pressable } from 'react-native'
+import { ActivityIndicator } from 'react-native'
 
 import { Icon } from './Icon'
 import { Text } from './Text'
+import { Touchable } from './Touchable'
 
 const VARIANTS = {
   primary: { background: 'bg-accent', color: 'onAccent' },
@@ -26,13 +27,12 @@ export function Button({
   const { background, color } = VARIANTS[variant]
   const size = isCompact ? 'min-h-touch px-3' : 'min-h-[52px] px-4'
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={label}
       aria-busy={isLoading}
       disabled={Boolean(isDisabled || isLoading)}
-      onPress={() => onPress()}
-      className={`flex-row items-center justify-center gap-2 rounded-button py-2 active:opacity-70 ${size} ${background} ${isDisabled ? 'opacity-40' : ''} ${className}`}
+      onPress={onPress}
+      className={`flex-row items-center justify-center gap-2 rounded-button py-2 ${size} ${background} ${isDisabled ? 'opacity-40' : ''} ${className}`}
       {...props}
     >
       {isLoading && <ActivityIndicator aria-hidden color={COLORS[color]} />}
@@ -45,6 +45,6 @@ export function Button({
       >
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   )
 }

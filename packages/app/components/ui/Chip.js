@@ -1,7 +1,8 @@
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
 
 import { Icon } from './Icon'
 import { Text } from './Text'
+import { Touchable } from './Touchable'
 
 const SHAPE_CLASSES = 'max-w-full flex-row items-center gap-1.5 rounded-full'
 
@@ -29,18 +30,18 @@ export function Chip({ label, icon, iconColor = 'accent', isHighlighted }) {
 export function PressableChip({ label, icon, isSelected, onPress, ...props }) {
   const color = isSelected ? 'accent' : 'primary'
   return (
-    <Pressable
+    <Touchable
       role={isSelected === undefined ? 'button' : 'checkbox'}
       aria-checked={isSelected}
       aria-label={label}
-      onPress={() => onPress()}
-      className={`${SHAPE_CLASSES} min-h-touch px-3.5 active:opacity-70 ${isSelected ? 'bg-accentTint' : 'bg-raised'}`}
+      onPress={onPress}
+      className={`${SHAPE_CLASSES} min-h-touch px-3.5 ${isSelected ? 'bg-accentTint' : 'bg-raised'}`}
       {...props}
     >
       <Text variant="label" color={color} className="shrink">
         {label}
       </Text>
       {icon && <Icon name={icon} size={14} color="secondary" />}
-    </Pressable>
+    </Touchable>
   )
 }

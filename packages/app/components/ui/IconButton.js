@@ -1,6 +1,5 @@
-import { Pressable } from 'react-native'
-
 import { Icon } from './Icon'
+import { Touchable } from './Touchable'
 
 export function IconButton({
   icon,
@@ -13,16 +12,15 @@ export function IconButton({
   ...props
 }) {
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
-      className={`h-touch w-touch items-center justify-center rounded-full active:opacity-70 ${isDisabled ? 'opacity-40' : ''} ${className}`}
+      onPress={onPress}
+      className={`h-touch w-touch items-center justify-center rounded-full ${isDisabled ? 'opacity-40' : ''} ${className}`}
       {...props}
     >
       <Icon name={icon} size={20} color={color} />
       {children}
-    </Pressable>
+    </Touchable>
   )
 }

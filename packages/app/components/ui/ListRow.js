@@ -1,7 +1,8 @@
-import { Pressable, View } from 'react-native'
+import { View } from 'react-native'
 
 import { Icon, IconCircle } from './Icon'
 import { Text } from './Text'
+import { Touchable } from './Touchable'
 
 const SURFACE_CLASSES = {
   card: 'rounded-card bg-surface px-4 py-3.5',
@@ -41,14 +42,9 @@ export function ListRow({
   )
   if (!onPress) return <View className={className}>{content}</View>
   return (
-    <Pressable
-      role="button"
-      onPress={() => onPress()}
-      className={`${className} active:opacity-70`}
-      {...props}
-    >
+    <Touchable onPress={onPress} className={className} {...props}>
       {content}
-    </Pressable>
+    </Touchable>
   )
 }
 

@@ -2,20 +2,18 @@ import { useState } from 'react'
 import { useSelector } from 'react-redux'
 
 import { Banner } from '@/components/ui'
-import { selectPhase } from '@/lib/meeting/selectors'
+import { isCameraPhase, selectPhase } from '@/lib/meeting/selectors'
 import { useMeetingActions } from '@/lib/meeting/use-meeting-actions'
 import { selectIsOnline } from '@/lib/realtime/slice'
 
 import { useWatch } from './use-watch'
-
-const BUSY_PHASES = ['permission', 'searching', 'call', 'event_lobby']
 
 export function WatchAlertBanner() {
   const { watch } = useWatch()
   const { startMeeting } = useMeetingActions()
   const [dismissedAlertId, setDismissedAlertId] = useState(null)
   const canStart = useSelector(
-    (state) => selectIsOnline(state) && !BUSY_PHASES.includes(selectPhase(state)),
+    (state) => selectIsOnline(state) && !isCameraPhase(selectPhase(state)),
   )
 
   if (!canStart || !watch?.alertId || watch.alertId === dismissedAlertId) return null

@@ -4,7 +4,7 @@ import { isAnyOf } from '@reduxjs/toolkit'
 
 import { getServerTime, resyncRequested } from '@/lib/realtime/slice'
 
-import { joinMeeting } from './join'
+import { joinMeeting, requestPermission } from './join'
 import { selectDeadline } from './selectors'
 import { MEETING_EVENT_TYPES, meetingActions } from './slice'
 import { createSynchronizer } from './synchronizer'
@@ -54,7 +54,8 @@ export function createMeetingMiddleware(services) {
       signalCallChange(previousState.meeting.call, state)
       scheduleDeadline(previousState, state)
       if (requiresSync(action, previousState.meeting, state.meeting)) synchronizeMeeting()
-      if (meetingActions.startRequested.match(action))
+      if (meetingActions.startRequested.match(action)) requestPermission(store)
+      if (meetingActions.previewStarted.match(action))
         joinMeeting(store, { ...services, synchronizeMeeting })
       return result
     }

@@ -20,12 +20,15 @@ export function selectPhase({ meeting }) {
   const { problem, startStep, entry, call, event } = meeting
   if (isCallOpen(call)) return 'call'
   if (problem) return 'problem'
-  if (startStep === 'permission') return 'permission'
+  if (startStep) return 'preparing'
   if (event) return getEventPhase(meeting)
-  if (startStep === 'joining') return meeting.target.eventId ? 'permission' : 'searching'
   if (call) return call.state === 'ended' ? 'feedback' : 'no_show'
   if (entry) return entry.state === 'expired' ? 'no_match' : 'searching'
   return 'idle'
+}
+
+export function isCameraPhase(phase) {
+  return ['preparing', 'searching', 'call', 'event_lobby'].includes(phase)
 }
 
 /** The server time at which the current phase is over even if no event says so, or null. */

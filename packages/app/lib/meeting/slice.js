@@ -4,7 +4,8 @@ import { createSlice } from '@reduxjs/toolkit'
 import { getServerEventType, socketClosed } from '@/lib/realtime/slice'
 
 const IDLE_FIELDS = {
-  // 'permission' or 'joining' between the tap on Start and the server's answer.
+  // 'permission', 'preview', then 'joining', between the tap on Start and the server's answer.
+  // Waiting for the preview keeps a member whose camera fails out of the queue.
   startStep: null,
   // `{kind, message}` when capture or the server prevents a search.
   problem: null,
@@ -31,7 +32,7 @@ function queueExit(state, name, payload = {}) {
 }
 
 function leaveMeeting(state) {
-  const isEvent = state.event || (state.startStep && state.target.eventId)
+  const isEvent = state.event || (state.startStep === 'joining' && state.target.eventId)
   const isSearching =
     state.startStep === 'joining' || (state.entry && state.entry.state !== 'expired')
   if (isEvent) queueExit(state, 'event:leave')
@@ -76,6 +77,9 @@ export const meetingSlice = createSlice({
       Object.assign(state, IDLE_FIELDS, { target, startStep: 'permission' })
     },
     permissionGranted(state) {
+      state.startStep = 'preview'
+    },
+    previewStarted(state) {
       state.startStep = 'joining'
     },
     joinAccepted(state, { payload }) {
