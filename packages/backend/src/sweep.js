@@ -1,6 +1,15 @@
 // The one loop that runs all time-driven work. It sleeps until the earliest stored deadline.
 const MAX_SLEEP_MS = 250
 
+/** Rows per transaction when many are due, so that the first events go out during later updates. */
+export const DEADLINE_BATCH_SIZE = 250
+
+/** Repeats `processBatch`, which returns its row count, until a batch is not full. */
+export async function repeatUntilDrained(processBatch) {
+  let rowCount = DEADLINE_BATCH_SIZE
+  while (rowCount === DEADLINE_BATCH_SIZE) rowCount = await processBatch()
+}
+
 export function createSweep({ database, logger }) {
   const deadlineJobs = []
   const periodicJobs = []

@@ -35,9 +35,9 @@ test('two searching members are matched, each with their own room URL', async (c
 test('a lone search expires and costs nothing', async (context) => {
   const server = await setUpServer(context, { timings: { searchTimeoutMs: 300 } })
   const member = await server.createMember()
-  await member.sendEvent('queue:join')
+  const entry = await member.sendEvent('queue:join')
 
-  assert.equal((await member.takeEvent('queue:expired')).state, 'expired')
+  assert.deepEqual(await member.takeEvent('queue:expired'), { entryId: entry.id })
   assert.equal(await getCredits(member), 10)
 })
 

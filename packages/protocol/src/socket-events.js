@@ -91,7 +91,7 @@ export const SERVER_EVENTS = {
     summary: 'A partner was found; `endsAt` is provisional',
     payload: matchRecord,
   },
-  'queue:expired': { summary: 'The search found nobody', payload: queueEntryRecord },
+  'queue:expired': { summary: 'The search found nobody', payload: z.object({ entryId: idSchema }) },
   'call:live': {
     summary: 'Both room pages connected',
     payload: z.object({ callId: idSchema, startedAt: timestampSchema, endsAt: timestampSchema }),

@@ -26,8 +26,9 @@ export function createCallSession({ manager, firstConnection, ticket, onChange }
   let restartTimer
   let deadlineTimer
 
-  const socket = manager.socket(ROOM_NAMESPACE)
-  socket.auth = (sendAuth) => sendAuth({ ticket, hasMedia: wasConnected })
+  const socket = manager.socket(ROOM_NAMESPACE, {
+    auth: (sendAuth) => sendAuth({ ticket, hasMedia: wasConnected }),
+  })
 
   // Socket.IO would buffer an offline emit and replay it against a later epoch.
   function emitIfConnected(event, payload = {}) {
@@ -104,7 +105,6 @@ export function createCallSession({ manager, firstConnection, ticket, onChange }
     // Socket.IO does not retry a handshake that the server refused.
     else if (!socket.active) setTimeout(() => isClosed || socket.connect(), REJOIN_DELAY_MS)
   })
-  socket.connect()
   scheduleRestart()
 
   function getConnectionState() {

@@ -1,8 +1,12 @@
 // Exchanges messages with the app, which embeds this page in a WebView or an iframe.
 import { frameControlsMessage, parseFrameMessage } from '@demitasse/protocol/frame'
 
+let lastPostedText = null
+
 export function postStatus(status) {
   const text = JSON.stringify(status)
+  if (text === lastPostedText) return
+  lastPostedText = text
   if (window.ReactNativeWebView) window.ReactNativeWebView.postMessage(text)
   // The server's frame-ancestors policy limits the parent to the web client.
   else window.parent.postMessage(text, '*')

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux'
 import { EventSummary } from '@/components/events/EventSummary'
 import { FeedbackScreen } from '@/components/feedback/FeedbackScreen'
 import { ReportSheet } from '@/components/safety/ReportSheet'
-import { isCameraPhase, selectMeeting, selectPhase } from '@/lib/meeting/selectors'
+import { isCameraPhase, selectMeeting } from '@/lib/meeting/selectors'
 import { useMeetingActions } from '@/lib/meeting/use-meeting-actions'
 
 import { CameraStage } from './CameraStage'
@@ -37,7 +37,7 @@ function useDelayedRelease(isActive, delayMs) {
 /** Draws the meeting reducer's phase over the navigator. */
 export function MeetingLayer() {
   const meeting = useSelector(selectMeeting)
-  const phase = useSelector(selectPhase)
+  const { phase } = meeting
   const { dismissCall } = useMeetingActions()
   const isStageMounted = useDelayedRelease(isCameraPhase(phase), CAPTURE_RELEASE_MS)
   // Held here so that the report form outlives the call.
@@ -53,12 +53,7 @@ export function MeetingLayer() {
   return (
     <>
       {isStageMounted && (
-        <CameraStage
-          {...meeting}
-          phase={phase}
-          isPaused={reportedCall !== null}
-          onReport={reportCall}
-        />
+        <CameraStage meeting={meeting} isPaused={reportedCall !== null} onReport={reportCall} />
       )}
       {PhaseScreen && (
         <View role="main" className="absolute inset-0">

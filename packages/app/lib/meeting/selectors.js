@@ -1,9 +1,14 @@
+import { createSelector } from '@reduxjs/toolkit'
+
 import { isCallOpen } from './slice'
 
 // How long past a server deadline the app waits for the event before it acts alone.
 const EVENT_GRACE_MS = 2000
 
-export const selectMeeting = (state) => state.meeting
+export const selectMeeting = createSelector(
+  [(state) => state.meeting, selectPhase],
+  (meeting, phase) => ({ ...meeting, phase }),
+)
 
 export function isEventClosed(event) {
   return event.state === 'finished' || event.state === 'cancelled'

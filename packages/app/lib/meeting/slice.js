@@ -50,8 +50,8 @@ const SERVER_EVENT_HANDLERS = {
     state.entry = null
     state.startStep = null
   },
-  'queue:expired'(state, entry) {
-    if (state.entry?.id === entry.id) state.entry = entry
+  'queue:expired'(state, { entryId }) {
+    if (state.entry?.id === entryId) state.entry.state = 'expired'
   },
   'call:live'(state, changes) {
     if (state.call?.callId !== changes.callId || state.call.state !== 'pending') return

@@ -24,7 +24,7 @@ const TOPICS_BY_NOTIFICATION_TYPE = {
 export function createCacheMiddleware({ api, persister, queryClient }) {
   const handlers = {
     [getServerEventType('data:changed')]: ({ topics }) => invalidateTopics(queryClient, topics),
-    [getServerEventType('call:live')]: () => invalidateTopics(queryClient, ['account']),
+    [getServerEventType('call:ended')]: () => invalidateTopics(queryClient, ['account']),
     [getServerEventType('watch:alert')]: () => invalidateTopics(queryClient, ['watch']),
     [getServerEventType('notification:new')]: ({ type }) =>
       invalidateTopics(queryClient, [

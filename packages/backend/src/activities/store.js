@@ -49,11 +49,14 @@ export async function assignCalls(transaction, assignments) {
   )
 }
 
+/** Returns `{userId, socketId}` for every open socket of these members. */
 export async function finishActivities(transaction, userIds) {
-  if (userIds.length === 0) return
-  await transaction.queryRows('UPDATE activities SET is_busy = false WHERE user_id = ANY($1)', [
-    userIds,
-  ])
+  if (userIds.length === 0) return []
+  return transaction.queryRows(
+    `WITH finished AS (UPDATE activities SET is_busy = false WHERE user_id = ANY($1))
+     SELECT user_id AS "userId", id AS "socketId" FROM connected_sockets WHERE user_id = ANY($1)`,
+    [userIds],
+  )
 }
 
 export async function dismissOutcome(client, userId) {

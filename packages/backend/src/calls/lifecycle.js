@@ -1,7 +1,12 @@
 // A call's transitions after it is opened: pending -> live -> ended, or pending -> failed.
 import { dismissOutcome, finishActivities, selectActivity } from '../activities/index.js'
 import { requireFound } from '../errors.js'
-import { createSeatCloseMessage, createUserMessage } from '../realtime/index.js'
+import {
+  createSeatCloseMessage,
+  createSocketMessage,
+  createUserMessage,
+} from '../realtime/index.js'
+import { repeatUntilDrained } from '../sweep.js'
 import { getSeats } from './seats.js'
 import * as store from './store.js'
 
@@ -17,19 +22,16 @@ export function createCallLifecycle({ database, realtime, timings }, { notificat
   const liveListeners = []
 
   async function releaseParticipants(transaction, calls) {
-    await finishActivities(
-      transaction,
-      calls.flatMap((call) => [call.userA, call.userB]),
-    )
-    const messages = calls.flatMap((call) =>
-      getSeats(call).map(({ callId, userId, partnerId }) => {
+    const outcomesByUserId = new Map()
+    for (const call of calls) {
+      for (const { callId, userId, partnerId } of getSeats(call)) {
         const isPartnerAbsent = !call.joinedUserIds.includes(partnerId)
-        return createUserMessage(userId, 'call:ended', {
-          callId,
-          state: call.state,
-          isPartnerAbsent,
-        })
-      }),
+        outcomesByUserId.set(userId, { callId, state: call.state, isPartnerAbsent })
+      }
+    }
+    const sockets = await finishActivities(transaction, [...outcomesByUserId.keys()])
+    const messages = sockets.map(({ userId, socketId }) =>
+      createSocketMessage(socketId, 'call:ended', outcomesByUserId.get(userId)),
     )
     realtime.publishOnCommit(transaction, messages)
   }
@@ -91,8 +93,9 @@ export function createCallLifecycle({ database, realtime, timings }, { notificat
     if (shouldClose(call)) await closeCall(transaction, call.id, userId)
   }
 
-  async function processDueCalls() {
-    await database.runTransaction(async (transaction) => {
+  /** Ends or fails one batch of calls and returns its size. */
+  function closeDueCalls() {
+    return database.runTransaction(async (transaction) => {
       const calls = await store.closeDueCalls(transaction, timings.roomCloseDelayMs)
       await releaseParticipants(transaction, calls)
       const missedSeats = calls.flatMap((call) =>
@@ -105,7 +108,12 @@ export function createCallLifecycle({ database, realtime, timings }, { notificat
           buildMatchNotification({ callId, userId }, { read: false }),
         ),
       )
+      return calls.length
     })
+  }
+
+  async function processDueCalls() {
+    await repeatUntilDrained(closeDueCalls)
     const closedRooms = await store.closeDueRooms(database)
     realtime.publishMessages(closedRooms.flatMap(buildRoomCloseMessages))
   }

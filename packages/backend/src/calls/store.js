@@ -1,4 +1,6 @@
 // SQL for calls, credits and feedback. Each state change is conditional, so it happens once.
+import { DEADLINE_BATCH_SIZE } from '../sweep.js'
+
 const CALL_COLUMNS = `id, user_a AS "userA", user_b AS "userB", event_id AS "eventId", state, epoch,
   joined_user_ids AS "joinedUserIds", connected_user_ids AS "connectedUserIds",
   started_at AS "startedAt", ends_at AS "endsAt",
@@ -106,7 +108,10 @@ export function closeDueCalls(transaction, roomCloseDelayMs) {
     `UPDATE calls
      SET state = CASE state WHEN 'live' THEN 'ended' ELSE 'failed' END,
        ended_at = clock_timestamp(), due_at = ends_at + $1 * interval '1 millisecond'
-     WHERE due_at <= now() AND state IN ('pending', 'live')
+     WHERE id = ANY(ARRAY(
+       SELECT id FROM calls WHERE due_at <= now() AND state IN ('pending', 'live')
+       ORDER BY due_at LIMIT ${DEADLINE_BATCH_SIZE} FOR NO KEY UPDATE
+     ))
      RETURNING ${CLOSED_CALL_COLUMNS}`,
     [roomCloseDelayMs],
   )

@@ -1,7 +1,7 @@
 // Runs one pass per pool at a time. Joins that arrive during a pass share the next one.
 const MAX_BATCH_SIZE = 500
 
-export function createPassScheduler(runPass) {
+export function createPassScheduler({ runPass, enqueueSend }) {
   const pendingRequestsByPool = new Map()
 
   async function runBatch(chapterId, requests) {
@@ -12,7 +12,8 @@ export function createPassScheduler(runPass) {
         joinRequests.map((request) => request.join),
       )
       joinRequests.forEach((request, index) => (request.result = results[index]))
-      for (const request of requests) request.resolve(request.result)
+      // Resolving a join sends its acknowledgement.
+      for (const request of requests) enqueueSend(() => request.resolve(request.result))
     } catch (error) {
       for (const request of requests) request.reject(error)
     }

@@ -4,18 +4,20 @@ const buildMillisecondsSql = (column) => `round(date_part('epoch', ${column}) * 
 const IS_WAITING_IN_POOL = "state = 'waiting' AND get_pool_id(chapter_id) = get_pool_id($1)"
 
 /** The pool's waiting entries, oldest first, without the paused ones that are not due. */
-export function selectWaitingEntries(transaction, chapterId) {
-  return transaction.queryRows(
-    `SELECT id, user_id AS "userId", focus, to_json(languages) AS languages,
-       ${buildMillisecondsSql('enqueued_at')} AS "enqueuedAt",
+export async function selectWaitingEntries(transaction, chapterId) {
+  const entries = await transaction.queryRows(
+    `SELECT id, user_id AS "userId", focus, array_to_string(languages, ',') AS languages,
        ${buildMillisecondsSql('expires_at')} AS "expiresAt",
        ${buildMillisecondsSql('prefer_fit_until')} AS "preferFitUntil",
-       ${buildMillisecondsSql('due_at')} AS "dueAt"
+       due_at > statement_timestamp() AS "isUnchanged"
      FROM queue_entries
-     WHERE ${IS_WAITING_IN_POOL} AND (NOT is_paused OR due_at <= clock_timestamp())
+     WHERE ${IS_WAITING_IN_POOL} AND (NOT is_paused OR due_at <= statement_timestamp())
      ORDER BY enqueued_at, id`,
     [chapterId],
   )
+  // Splitting a string costs far less per row than the driver's array parser.
+  for (const entry of entries) entry.languages = entry.languages ? entry.languages.split(',') : []
+  return entries
 }
 
 /** Prohibited partners of `joinUserIds` and of the members whose entries are due. */

@@ -1,10 +1,9 @@
-// One pass over a pool: admits a batch of joins, expires old entries and pairs, in one transaction.
+// One pass over a pool: admits a batch of joins and pairs entries, in one transaction.
 import { createPairLookup, getNextDeadline, pairQueueEntries } from '@demitasse/core'
 import { v7 as generateOrderedId } from 'uuid'
 
-import { finishActivities, startActivities } from '../activities/index.js'
+import { startActivities } from '../activities/index.js'
 import { buildCall, getSeats } from '../calls/index.js'
-import { createUserMessage } from '../realtime/index.js'
 import { getRefusalCode } from './admission.js'
 import * as store from './pass-store.js'
 import { lockPool } from './pool-lock.js'
@@ -21,7 +20,7 @@ function serializeEntry({ id, userId, state, enqueuedAt, expiresAt, preferFitUnt
   }
 }
 
-export function createPassRunner({ database, realtime, timings }, { calls }) {
+export function createPassRunner({ database, timings }, { calls }) {
   const { fitOverrideMs } = timings
 
   /** Returns `{socketClient, entry}` or `{refusalCode}` for each join, in order. */
@@ -76,11 +75,10 @@ export function createPassRunner({ database, realtime, timings }, { calls }) {
   }
 
   function applyOutcome(entry, callId, { now, unavailableUserIds }) {
-    if (callId) entry.state = 'matched'
-    else entry.state = entry.expiresAt <= now ? 'expired' : 'waiting'
+    entry.state = callId ? 'matched' : 'waiting'
     entry.callId = callId
     entry.isPaused = unavailableUserIds.has(entry.userId)
-    entry.dueAt = entry.state === 'waiting' ? getNextDeadline(entry, { now, fitOverrideMs }) : null
+    entry.dueAt = callId ? null : getNextDeadline(entry, { now, fitOverrideMs })
   }
 
   async function savePass({ admissions, waitingEntries, newCalls }, pass) {
@@ -88,7 +86,6 @@ export function createPassRunner({ database, realtime, timings }, { calls }) {
     const changedEntries = waitingEntries.filter(
       (entry) => !entry.isUnchanged || entry.callId || entry.isPaused,
     )
-    const expiredEntries = waitingEntries.filter((entry) => entry.state === 'expired')
     const activities = admissions.map(({ socketClient, entry }) =>
       entry.callId
         ? { ...socketClient, callId: entry.callId }
@@ -104,25 +101,15 @@ export function createPassRunner({ database, realtime, timings }, { calls }) {
         pass,
       ),
       store.updateEntries(transaction, changedEntries, pass),
-      finishActivities(
-        transaction,
-        expiredEntries.map((entry) => entry.userId),
-      ),
       calls.openCalls(transaction, newCalls, { now, chapterId, cardsByUserId, joinedSocketIds }),
     ])
-    realtime.publishOnCommit(
-      transaction,
-      expiredEntries.map((entry) =>
-        createUserMessage(entry.userId, 'queue:expired', serializeEntry(entry, chapterId)),
-      ),
-    )
   }
 
   /** `joins` are `{socketClient, preferFit}`. Returns `{entry}` or `{refusalCode}` for each. */
   return function runPass(chapterId, joins) {
     const joinUserIds = joins.map((join) => join.socketClient.userId)
     return database.runTransaction(async (transaction) => {
-      const [now, joinMembers, waitingEntries, prohibitions] = await Promise.all([
+      const [now, joinMembers, storedEntries, prohibitions] = await Promise.all([
         lockPool(transaction, chapterId),
         store.selectMembers(transaction, chapterId, joinUserIds),
         store.selectWaitingEntries(transaction, chapterId),
@@ -135,15 +122,13 @@ export function createPassRunner({ database, realtime, timings }, { calls }) {
         cardsByUserId: new Map(),
         unavailableUserIds: new Set(),
       }
-      for (const entry of waitingEntries) entry.isUnchanged = entry.dueAt > now
+      const waitingEntries = storedEntries.filter((entry) => entry.expiresAt > now)
 
       const results = admitJoins(joins, joinMembers, pass)
       const admissions = results.filter((result) => result.entry)
       const entries = [...waitingEntries, ...admissions.map(({ entry }) => entry)]
-      const unexpiredEntries = entries.filter((entry) => entry.expiresAt > now)
-      const newCalls = (
-        await findPairs(unexpiredEntries, createPairLookup(prohibitions), pass)
-      ).map(buildCall)
+      const pairs = await findPairs(entries, createPairLookup(prohibitions), pass)
+      const newCalls = pairs.map(buildCall)
 
       const callIdsByUserId = new Map(
         newCalls.flatMap(getSeats).map((seat) => [seat.userId, seat.callId]),

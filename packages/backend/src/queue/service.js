@@ -2,7 +2,8 @@
 import { ApiError } from '@demitasse/protocol'
 
 import { claimActivity, dismissOutcome, finishActivities } from '../activities/index.js'
-import { createUserMessage } from '../realtime/index.js'
+import { createSocketMessage, createUserMessage } from '../realtime/index.js'
+import { repeatUntilDrained } from '../sweep.js'
 import { createPassRunner } from './pass.js'
 import { createPassScheduler } from './pass-scheduler.js'
 import { lockPool } from './pool-lock.js'
@@ -10,7 +11,8 @@ import * as store from './store.js'
 
 export function createQueueService(context, { calls }) {
   const { database, realtime } = context
-  const requestPass = createPassScheduler(createPassRunner(context, { calls }))
+  const runPass = createPassRunner(context, { calls })
+  const requestPass = createPassScheduler({ runPass, enqueueSend: realtime.enqueueSend })
 
   /** Returns the member's waiting entry, now owned by `socketClient`, or null if it has closed. */
   async function takeOverSearch(socketClient) {
@@ -64,9 +66,30 @@ export function createQueueService(context, { calls }) {
     await requestPass(entry.chapterId)
   }
 
+  /** Expires one batch of entries and returns its size. */
+  function expireEntries(chapterId) {
+    return database.runTransaction(async (transaction) => {
+      const [, entries] = await Promise.all([
+        lockPool(transaction, chapterId),
+        store.expireDueEntries(transaction, chapterId),
+      ])
+      const entryIdsByUserId = new Map(entries.map(({ id, userId }) => [userId, id]))
+      const sockets = await finishActivities(transaction, [...entryIdsByUserId.keys()])
+      const messages = sockets.map(({ userId, socketId }) =>
+        createSocketMessage(socketId, 'queue:expired', { entryId: entryIdsByUserId.get(userId) }),
+      )
+      realtime.publishOnCommit(transaction, messages)
+      return entries.length
+    })
+  }
+
+  async function processDuePool({ chapterId }) {
+    await repeatUntilDrained(() => expireEntries(chapterId))
+    await requestPass(chapterId)
+  }
+
   async function processDuePools() {
-    const pools = await store.selectDuePools(database)
-    await Promise.all(pools.map(({ chapterId }) => requestPass(chapterId)))
+    await Promise.all((await store.selectDuePools(database)).map(processDuePool))
   }
 
   return { joinQueue, leaveQueue, cancelSearch, recheckSearch, processDuePools }

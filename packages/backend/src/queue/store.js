@@ -1,4 +1,6 @@
 // SQL for queue entries outside a pass.
+import { DEADLINE_BATCH_SIZE } from '../sweep.js'
+
 export const NEXT_DEADLINE_SQL = "SELECT min(due_at) FROM queue_entries WHERE state = 'waiting'"
 
 /** The `queueEntryRecord` fields of `queue_entries`. */
@@ -34,5 +36,19 @@ export function markEntryDue(transaction, entryId) {
   return transaction.queryRows(
     "UPDATE queue_entries SET due_at = enqueued_at WHERE id = $1 AND state = 'waiting'",
     [entryId],
+  )
+}
+
+export function expireDueEntries(transaction, chapterId) {
+  return transaction.queryRows(
+    `UPDATE queue_entries SET state = 'expired', closed_at = clock_timestamp(), due_at = NULL
+     WHERE id = ANY(ARRAY(
+       SELECT id FROM queue_entries
+       WHERE state = 'waiting' AND get_pool_id(chapter_id) = get_pool_id($1)
+         AND due_at <= now() AND expires_at <= now()
+       LIMIT ${DEADLINE_BATCH_SIZE}
+     ))
+     RETURNING id, user_id AS "userId"`,
+    [chapterId],
   )
 }

@@ -1,8 +1,16 @@
 // The one path for server events: emit to local sockets, then forward once to other processes.
+import { createSendQueue } from './send-queue.js'
+
 const FORWARD_EVENT = 'deliver'
 
 export function createDelivery(io) {
+  const enqueueSend = createSendQueue()
   const messagesByTransaction = new WeakMap()
+
+  function sendToSocket(socket, { event, payload, shouldDisconnect }) {
+    if (event) socket.emit(event, payload)
+    if (shouldDisconnect) socket.disconnect()
+  }
 
   /** Returns true if this process has a socket in the message's room. */
   function deliverLocally(message) {
@@ -11,9 +19,8 @@ export function createDelivery(io) {
     if (!socketIds) return false
     for (const socketId of socketIds) {
       const socket = namespace.sockets.get(socketId)
-      if (!socket || socketId === message.exceptSocketId) continue
-      if (message.event) socket.emit(message.event, message.payload)
-      if (message.shouldDisconnect) socket.disconnect()
+      if (socket && socketId !== message.exceptSocketId)
+        enqueueSend(() => sendToSocket(socket, message))
     }
     return true
   }
@@ -39,5 +46,5 @@ export function createDelivery(io) {
 
   io.on(FORWARD_EVENT, (messages) => messages.forEach(deliverLocally))
 
-  return { publishMessages, publishOnCommit }
+  return { enqueueSend, publishMessages, publishOnCommit }
 }
