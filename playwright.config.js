@@ -9,7 +9,8 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    launchOptions: getChromiumOptions(),
+    // A low frame rate lets several calls share two cores.
+    launchOptions: getChromiumOptions({ frameRate: 5 }),
     viewport: { width: 390, height: 844 },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',

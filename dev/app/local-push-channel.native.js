@@ -26,9 +26,14 @@ export const localPushChannel = {
   },
 
   onReceive(handler) {
-    const subscription = Notifications.addNotificationResponseReceivedListener((response) =>
-      handler(response.notification.request.content.data),
-    )
+    function handleResponse(response) {
+      Notifications.clearLastNotificationResponse()
+      handler(response.notification.request.content.data)
+    }
+    // A tap that launched the app happened before this subscription.
+    const launchResponse = Notifications.getLastNotificationResponse()
+    if (launchResponse) handleResponse(launchResponse)
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse)
     return () => subscription.remove()
   },
 

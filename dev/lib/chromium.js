@@ -19,7 +19,7 @@ const DISABLED_FEATURES = [
 ]
 
 /** Playwright launch options for the system's Chromium with a synthetic camera and microphone. */
-export function getChromiumOptions() {
+export function getChromiumOptions({ frameRate = 30 } = {}) {
   const executablePath =
     process.env.CHROMIUM_PATH ||
     EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean)
@@ -28,7 +28,7 @@ export function getChromiumOptions() {
   return {
     executablePath,
     args: [
-      '--use-fake-device-for-media-stream',
+      `--use-fake-device-for-media-stream=fps=${frameRate}`,
       '--allow-loopback-in-peer-connection',
       '--disable-quic',
       '--disable-gpu',

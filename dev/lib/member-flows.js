@@ -58,3 +58,9 @@ export function scheduleEvent(owner, chapter, { startsInMs, rounds = 1, title = 
 export function sendMessage(client, threadId, body) {
   return client.sendEvent('chat:send', { clientId: crypto.randomUUID(), threadId, body })
 }
+
+/** Blocks a stranger by first sharing a chapter with them. */
+export async function meetAndBlock(owner, target) {
+  await createChapter([owner, target])
+  await owner.api.blockMember({ params: target })
+}

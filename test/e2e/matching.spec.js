@@ -1,4 +1,4 @@
-import { completeCall } from '../../dev/lib/member-flows.js'
+import { completeCall, meetAndBlock } from '../../dev/lib/member-flows.js'
 import { countRows, expireSearches, getEntryState } from '../helpers/queries.js'
 import {
   expectHeading,
@@ -23,7 +23,7 @@ async function queueNonFitThenFit(server) {
     interests: ['climate'],
     languages: ['en', 'de'],
   })
-  await olderNonFit.api.blockMember({ params: youngerFit })
+  await meetAndBlock(olderNonFit, youngerFit)
   for (const client of [olderNonFit, youngerFit]) await client.sendEvent('queue:join')
   return { olderNonFit, youngerFit }
 }
@@ -151,8 +151,8 @@ test.describe('alerts', () => {
     await watcher.sendEvent('activity:dismiss')
     await watcher.api.createReport({ body: { reportedId: reported.id, reason: 'spam' } })
     // The searchers block each other so that all three keep waiting.
-    await reported.api.blockMember({ params: justMet })
-    for (const member of [reported, justMet]) await eligible.api.blockMember({ params: member })
+    await meetAndBlock(reported, justMet)
+    for (const member of [reported, justMet]) await meetAndBlock(eligible, member)
     await watcher.api.startWatch({ body: {} })
     const page = await openApp(watcher)
 

@@ -1,4 +1,5 @@
 import { matchClients } from '../../dev/lib/member-flows.js'
+import { connectRoom } from '../../dev/lib/socket-client.js'
 import { countRows, expireSearches, getCredits, waitForWaitingEntry } from '../helpers/queries.js'
 import {
   expectHeading,
@@ -22,13 +23,14 @@ async function expectServerCountdown(page, server) {
 }
 
 async function startSearchAndGoOffline(server, openApp) {
-  const app = await openWithNetworkSwitch(openApp, await server.signUp())
+  const member = await server.signUp()
+  const app = await openWithNetworkSwitch(openApp, member)
   await startSearch(app.page)
   await waitForWaitingEntry(server)
   await expectText(app.page, 'Camera works')
   await app.goOffline()
   await expectHeading(app.page, 'Reconnecting')
-  return app
+  return { ...app, member }
 }
 
 test('a reload during a search returns to the same search', async ({ server, openNewMember }) => {
@@ -106,6 +108,35 @@ test('a cancel while offline reaches the server after the reconnect', async ({
 
   await expect.poll(() => countRows(server, "queue_entries WHERE state = 'cancelled'")).toBe(1)
   await expect(getButton(page, 'Start Speed Coffee')).toBeEnabled()
+})
+
+test('a cancel while offline spares a search that another device has taken over', async ({
+  server,
+  openApp,
+}) => {
+  const { page, goOnline, member } = await startSearchAndGoOffline(server, openApp)
+  await pressButton(page, 'Cancel')
+  await (await server.connectMember(member)).sendEvent('queue:join')
+
+  goOnline()
+
+  await expectText(page, 'You are active on another device')
+})
+
+test('a page that is evicted from its seat during its own call rejoins', async ({
+  server,
+  openNewMember,
+}) => {
+  let roomUrl
+  const recordRoomUrl = ({ payload }) => (roomUrl ??= payload.match(/"roomUrl":"([^"]+)"/)?.[1])
+  const preparePage = (page) =>
+    page.on('websocket', (socket) => socket.on('framereceived', recordRoomUrl))
+  const { ann } = await openVideoCall(openNewMember, { preparePage })
+
+  const stalePage = await connectRoom(server.url, roomUrl)
+
+  await stalePage.takeEvent('room:closed')
+  await expectMediaFlowing(ann.page)
 })
 
 test('Start is disabled with its reason while the browser is offline', async ({

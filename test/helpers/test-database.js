@@ -19,6 +19,16 @@ export async function createTestDatabase({ shouldMigrate = true } = {}) {
     name,
     url,
     queryRows: async (text, values) => (await client.query(text, values)).rows,
+    /** One statement, so that foreign keys are checked only when every table is empty. */
+    async deleteAllRows() {
+      const { rows } = await client.query(
+        "SELECT tablename FROM pg_tables WHERE schemaname = 'public'",
+      )
+      const deletions = rows.map(
+        ({ tablename }) => `deleted_${tablename}_rows AS (DELETE FROM ${tablename})`,
+      )
+      await client.query(`WITH ${deletions} SELECT`)
+    },
     async drop() {
       await client.end()
       await queryServer(`DROP DATABASE ${name} WITH (FORCE)`)

@@ -1,16 +1,15 @@
-// The real, assembled server in the test's own process, on a throw-away database.
+// The real, assembled server in the test's own process, on an emptied test database.
 import { createLogger, startServer } from '@demitasse/backend'
 
 import { createMemoryMailer } from '../../dev/lib/memory-mailer.js'
 import { createMemberFactory } from './member-factory.js'
 import { findFreePort } from './ports.js'
 import { buildServerDependencies } from './server-dependencies.js'
-import { createTestDatabase } from './test-database.js'
 
 const ERROR_LEVEL = 50
 
-export async function startTestServer({ pushChannel, ...options } = {}) {
-  const database = await createTestDatabase()
+export async function startTestServer(database, { pushChannel, ...options } = {}) {
+  await database.deleteAllRows()
   const port = await findFreePort()
   const mailer = createMemoryMailer()
   const logLines = []
@@ -35,19 +34,6 @@ export async function startTestServer({ pushChannel, ...options } = {}) {
       await server.close()
       server = await startServer(dependencies)
     },
-    async close() {
-      await server.close()
-      await database.drop()
-    },
+    close: () => server.close(),
   }
-}
-
-/** Starts a server that lives as long as the `node:test` context. */
-export async function setUpServer(context, options) {
-  const server = await startTestServer(options)
-  context.after(async () => {
-    for (const line of server.listErrorLogs()) context.diagnostic(line)
-    await server.close()
-  })
-  return server
 }

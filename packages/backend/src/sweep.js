@@ -1,5 +1,7 @@
 // The one loop that runs all time-driven work. It sleeps until the earliest stored deadline.
 const MAX_SLEEP_MS = 250
+// Keeps the loop from spinning on a due row that another transaction has locked.
+const MIN_SLEEP_MS = 10
 
 /** Rows per transaction when many are due, so that the first events go out during later updates. */
 export const DEADLINE_BATCH_SIZE = 250
@@ -22,7 +24,7 @@ export function createSweep({ database, logger }) {
     const promise = job
       .run()
       // A failed job does not wake the loop, which spaces its retries by MAX_SLEEP_MS.
-      .then(() => job.deadlineSql && setImmediate(() => wakeLoop()))
+      .then(() => job.deadlineSql && setTimeout(() => wakeLoop(), MIN_SLEEP_MS))
       .catch((error) => logger.error({ err: error, job: job.name }, 'Sweep job failed'))
       .finally(() => runningJobs.delete(job))
     runningJobs.set(job, promise)

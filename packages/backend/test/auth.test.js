@@ -4,7 +4,7 @@ import { test } from 'node:test'
 import { createApiClient, signIn } from '../../../dev/lib/api-client.js'
 import { connectSocket } from '../../../dev/lib/socket-client.js'
 import { countRows } from '../../../test/helpers/queries.js'
-import { setUpServer } from '../../../test/helpers/test-server.js'
+import { setUpServer } from '../../../test/helpers/set-up-server.js'
 
 const email = 'ann@example.com'
 

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { setUpServer } from '../../../test/helpers/test-server.js'
+import { meetAndBlock } from '../../../dev/lib/member-flows.js'
+import { setUpServer } from '../../../test/helpers/set-up-server.js'
 
 /** Gives each member `searchCount` expired searches at 18:10 UTC, `daysAgo` days ago. */
 function insertSearches(server, members, { searchCount, daysAgo = 1 }) {
@@ -33,7 +34,7 @@ test('a subscriber is told when someone starts and stops searching', async (cont
 test("neither the member's own search nor a blocked member's counts", async (context) => {
   const server = await setUpServer(context)
   const [viewer, blocker] = await server.createMembers(2)
-  await blocker.api.blockMember({ params: viewer })
+  await meetAndBlock(blocker, viewer)
   for (const client of [viewer, blocker]) await client.sendEvent('queue:join')
 
   assert.deepEqual(await viewer.sendEvent('availability:subscribe'), { isSomeoneSearching: false })

@@ -9,7 +9,7 @@ import {
 } from '../../../dev/lib/member-flows.js'
 import { connectRoom } from '../../../dev/lib/socket-client.js'
 import { countRows, getCredits, setCredits } from '../../../test/helpers/queries.js'
-import { setUpServer } from '../../../test/helpers/test-server.js'
+import { setUpServer } from '../../../test/helpers/set-up-server.js'
 
 async function setUpMatch(context, timings) {
   const server = await setUpServer(context, { timings })
@@ -105,4 +105,17 @@ test('feedback is stored once per member and call', async (context) => {
   assert.deepEqual(await server.queryRows('SELECT rating, tags FROM feedback'), [
     { rating: 5, tags: ['helpful'] },
   ])
+})
+
+test('a locked call does not delay the deadline of another', async (context) => {
+  const { server } = await setUpMatch(context, { connectTimeoutMs: 1000 })
+  await server.queryRows('BEGIN; SELECT FROM calls FOR UPDATE')
+  const otherPair = await server.createMembers(2)
+  await matchClients(otherPair)
+
+  const outcome = await otherPair[0]
+    .takeEvent('call:ended')
+    .finally(() => server.queryRows('COMMIT'))
+
+  assert.equal(outcome.state, 'failed')
 })

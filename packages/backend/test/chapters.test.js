@@ -3,7 +3,7 @@ import { test } from 'node:test'
 
 import { createChapter } from '../../../dev/lib/member-flows.js'
 import { countRows, suspendMember } from '../../../test/helpers/queries.js'
-import { setUpServer } from '../../../test/helpers/test-server.js'
+import { setUpServer } from '../../../test/helpers/set-up-server.js'
 
 async function setUpJoinRequest(context) {
   const server = await setUpServer(context)

@@ -5,7 +5,7 @@ import { createPairId } from '@demitasse/core'
 
 import { completeCall, createConnection, sendMessage } from '../../../dev/lib/member-flows.js'
 import { countRows } from '../../../test/helpers/queries.js'
-import { setUpServer } from '../../../test/helpers/test-server.js'
+import { setUpServer } from '../../../test/helpers/set-up-server.js'
 
 async function setUpThread(context) {
   const server = await setUpServer(context)

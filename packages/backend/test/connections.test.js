@@ -3,7 +3,7 @@ import { test } from 'node:test'
 
 import { completeCall, createConnection, startLiveCall } from '../../../dev/lib/member-flows.js'
 import { backdateCalls, countRows } from '../../../test/helpers/queries.js'
-import { setUpServer } from '../../../test/helpers/test-server.js'
+import { setUpServer } from '../../../test/helpers/set-up-server.js'
 
 async function setUpEndedCall(context) {
   const server = await setUpServer(context)
@@ -128,4 +128,12 @@ test('a renamed connection is found by the new name only', async (context) => {
 
   assert.deepEqual(await searchNames(viewer, 'renamed'), ['Renamed'])
   assert.deepEqual(await searchNames(viewer, member.displayName), [])
+})
+
+test('a request at the end time is accepted before the sweep has ended the call', async (context) => {
+  const server = await setUpServer(context)
+  const pair = await server.createMembers(2)
+  const { callId } = await startLiveCall(server.url, pair)
+  await server.queryRows('UPDATE calls SET ends_at = now()')
+  assert.equal((await sendRequest(pair[0], callId)).state, 'pending')
 })

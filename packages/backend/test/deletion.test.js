@@ -3,8 +3,10 @@ import { test } from 'node:test'
 
 import { createApiClient, signIn } from '../../../dev/lib/api-client.js'
 import {
+  completeCall,
   createChapter,
   createConnection,
+  meetAndBlock,
   scheduleEvent,
   sendMessage,
   startLiveCall,
@@ -16,7 +18,7 @@ import {
 } from '../../../test/helpers/event-attendance.js'
 import { createPhotoForm } from '../../../test/helpers/photo-form.js'
 import { countRows, suspendMember } from '../../../test/helpers/queries.js'
-import { setUpServer } from '../../../test/helpers/test-server.js'
+import { setUpServer } from '../../../test/helpers/set-up-server.js'
 
 const deleteAccount = (member) => member.api.deleteAccount({ body: { confirm: 'DELETE' } })
 const reportMember = (reporter, reported) =>
@@ -154,7 +156,7 @@ test('a report about a deleted account covers its successor', async (context) =>
 test("the block list does not reveal a deleted member's new account", async (context) => {
   const server = await setUpServer(context)
   const [owner, blocked] = await server.createMembers(2)
-  await owner.api.blockMember({ params: blocked })
+  await meetAndBlock(owner, blocked)
   await deleteAccount(blocked)
   await server.signUp({ email: blocked.email })
 
@@ -178,4 +180,17 @@ test('a new account inherits a suspension', async (context) => {
   })
 
   assert.equal(user.status, 'suspended')
+})
+
+test('a connection request racing a deletion does not survive it', async (context) => {
+  const server = await setUpServer(context)
+  for (let attempt = 0; attempt < 8; attempt++) {
+    const [leaver, partner] = await server.createMembers(2)
+    const callId = await completeCall(server.url, [leaver, partner])
+    await Promise.allSettled([
+      deleteAccount(leaver),
+      partner.api.createConnectionRequest({ body: { callId } }),
+    ])
+  }
+  assert.equal(await countRows(server, 'connection_requests'), 0)
 })

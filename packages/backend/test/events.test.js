@@ -10,7 +10,7 @@ import {
   waitForEventEnd,
 } from '../../../test/helpers/event-attendance.js'
 import { countRows } from '../../../test/helpers/queries.js'
-import { setUpServer } from '../../../test/helpers/test-server.js'
+import { setUpServer } from '../../../test/helpers/set-up-server.js'
 import { waitUntil } from '../../../test/helpers/wait-until.js'
 
 const MINUTE_MS = 60_000
@@ -156,6 +156,17 @@ test('a searching member cannot join an event', async (context) => {
   await assert.rejects(members[0].sendEvent('event:join', { eventId: event.id }), {
     code: 'already_busy',
   })
+})
+
+test('a search on another device takes the member out of the lobby', async (context) => {
+  const { server, members, event } = await setUpEvent(context, { memberCount: 1 })
+  const [phone] = members
+  await phone.sendEvent('event:join', { eventId: event.id })
+
+  await (await server.connectMember(phone)).sendEvent('queue:join')
+
+  await phone.takeEvent('activity:changed')
+  assert.equal((await phone.sendEvent('activity:sync')).event, null)
 })
 
 test('a full event refuses the next attendee', async (context) => {

@@ -4,7 +4,7 @@ import { test } from 'node:test'
 import sharp from 'sharp'
 
 import { createPhotoForm } from '../../../test/helpers/photo-form.js'
-import { setUpServer } from '../../../test/helpers/test-server.js'
+import { setUpServer } from '../../../test/helpers/set-up-server.js'
 
 function createImage(background = 'red', { width = 1200, height = 1200 } = {}) {
   return sharp({ create: { width, height, channels: 3, background } })

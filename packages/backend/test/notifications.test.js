@@ -8,7 +8,7 @@ import {
   sendMessage,
 } from '../../../dev/lib/member-flows.js'
 import { countRows } from '../../../test/helpers/queries.js'
-import { setUpServer } from '../../../test/helpers/test-server.js'
+import { setUpServer } from '../../../test/helpers/set-up-server.js'
 import { waitUntil } from '../../../test/helpers/wait-until.js'
 
 async function listNotifications(member) {

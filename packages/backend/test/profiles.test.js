@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
 import { completeCall, createChapter, matchClients } from '../../../dev/lib/member-flows.js'
-import { setUpServer } from '../../../test/helpers/test-server.js'
+import { setUpServer } from '../../../test/helpers/set-up-server.js'
 
 test('a saved profile is normalized and keeps markup as text', async (context) => {
   const server = await setUpServer(context)

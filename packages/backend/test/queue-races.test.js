@@ -3,7 +3,7 @@ import { test } from 'node:test'
 import { setTimeout as sleep } from 'node:timers/promises'
 
 import { signIn } from '../../../dev/lib/api-client.js'
-import { matchClients } from '../../../dev/lib/member-flows.js'
+import { matchClients, meetAndBlock } from '../../../dev/lib/member-flows.js'
 import { connectSocket } from '../../../dev/lib/socket-client.js'
 import { findFreePort } from '../../../test/helpers/ports.js'
 import {
@@ -15,7 +15,7 @@ import {
   waitForSocketRemoval,
 } from '../../../test/helpers/queries.js'
 import { startTcpProxy } from '../../../test/helpers/tcp-proxy.js'
-import { setUpServer } from '../../../test/helpers/test-server.js'
+import { setUpServer } from '../../../test/helpers/set-up-server.js'
 import { waitUntil } from '../../../test/helpers/wait-until.js'
 
 const RACE_REPETITIONS = 12
@@ -162,7 +162,7 @@ test('a disconnected member is matched only after returning', async (context) =>
 test('a returning member keeps their position', async (context) => {
   const server = await setUpServer(context)
   const [oldest, younger, newcomer] = await server.createMembers(3)
-  await oldest.api.blockMember({ params: younger })
+  await meetAndBlock(oldest, younger)
   const entry = await oldest.sendEvent('queue:join')
   await disconnectClient(server, oldest)
   await younger.sendEvent('queue:join')

@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { completeCall, createChapter, matchClients } from '../../../dev/lib/member-flows.js'
+import {
+  completeCall,
+  createChapter,
+  matchClients,
+  meetAndBlock,
+} from '../../../dev/lib/member-flows.js'
 import {
   backdateCalls,
   countRows,
@@ -9,7 +14,7 @@ import {
   getEntryState,
   setCredits,
 } from '../../../test/helpers/queries.js'
-import { setUpServer } from '../../../test/helpers/test-server.js'
+import { setUpServer } from '../../../test/helpers/set-up-server.js'
 
 async function takePartnerId(client) {
   return (await client.takeEvent('queue:matched')).partner.userId
@@ -90,7 +95,7 @@ test('acceptance check 11: a reported pair is never matched in 20 attempts', asy
 test('a newcomer is paired with the oldest waiting entry', async (context) => {
   const server = await setUpServer(context)
   const [oldest, younger, newcomer] = await server.createMembers(3)
-  await oldest.api.blockMember({ params: younger })
+  await meetAndBlock(oldest, younger)
 
   await joinInOrder([oldest, younger, newcomer])
 
@@ -101,7 +106,7 @@ test('a newcomer is paired with the oldest waiting entry', async (context) => {
 test('undoing a block pairs two waiting members', async (context) => {
   const server = await setUpServer(context)
   const [ann, ben] = await server.createMembers(2)
-  await ann.api.blockMember({ params: ben })
+  await meetAndBlock(ann, ben)
   await joinInOrder([ann, ben])
 
   await ann.api.unblockMember({ params: ben })

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
+import { meetAndBlock } from '../../../dev/lib/member-flows.js'
 import { countRows, suspendMember } from '../../../test/helpers/queries.js'
-import { setUpServer } from '../../../test/helpers/test-server.js'
+import { setUpServer } from '../../../test/helpers/set-up-server.js'
 import { waitUntil } from '../../../test/helpers/wait-until.js'
 
 test('expired codes, sessions and old queue entries are deleted; current ones stay', async (context) => {
@@ -28,7 +29,7 @@ test('expired codes, sessions and old queue entries are deleted; current ones st
 test('an address hash outlives 30 days only while a suspension or block stands', async (context) => {
   const server = await setUpServer(context)
   const [blocker, blocked, suspended, ordinary] = await server.createMembers(4)
-  await blocker.api.blockMember({ params: blocked })
+  await meetAndBlock(blocker, blocked)
   await suspendMember(server, suspended)
   for (const member of [blocked, suspended, ordinary])
     await member.api.deleteAccount({ body: { confirm: 'DELETE' } })

@@ -7,7 +7,7 @@ import {
   sendMessage,
   startLiveCall,
 } from '../../../dev/lib/member-flows.js'
-import { setUpServer } from '../../../test/helpers/test-server.js'
+import { setUpServer } from '../../../test/helpers/set-up-server.js'
 
 const reportMember = (reporter, reported, callId) =>
   reporter.api.createReport({ body: { reportedId: reported.id, callId, reason: 'harassment' } })
@@ -85,7 +85,8 @@ test('undoing a block does not undo a report', async (context) => {
 })
 
 test('the blocked member cannot undo the block', async (context) => {
-  const { ann, ben } = await setUpPair(context)
+  const { url, ann, ben } = await setUpPair(context)
+  await completeCall(url, [ann, ben])
   await blockMember(ann, ben)
   await ben.api.unblockMember({ params: ann })
   assert.equal((await ann.api.listBlocks()).items.length, 1)

@@ -3,7 +3,7 @@ import { test } from 'node:test'
 
 import { completeCall, matchClients, startLiveCall } from '../../../dev/lib/member-flows.js'
 import { countRows, disconnectClient, getEntryState } from '../../../test/helpers/queries.js'
-import { setUpServer } from '../../../test/helpers/test-server.js'
+import { setUpServer } from '../../../test/helpers/set-up-server.js'
 import { waitUntil } from '../../../test/helpers/wait-until.js'
 
 async function syncAfterReconnect(server, client) {

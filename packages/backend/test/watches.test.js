@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
 
-import { completeCall, startLiveCall } from '../../../dev/lib/member-flows.js'
+import { completeCall, meetAndBlock, startLiveCall } from '../../../dev/lib/member-flows.js'
 import { countRows, disconnectClient } from '../../../test/helpers/queries.js'
-import { setUpServer } from '../../../test/helpers/test-server.js'
+import { setUpServer } from '../../../test/helpers/set-up-server.js'
 import { waitUntil } from '../../../test/helpers/wait-until.js'
 
 async function setUpWatchers(context, watcherCount, { timings, pushChannel } = {}) {
@@ -55,7 +55,7 @@ test('blocked and just-met watchers are not alerted', async (context) => {
   const { server, searcher, watchers, waitForAlertedIds } = await setUpWatchers(context, 3)
   const [blocker, justMet, eligible] = watchers
   await eligible.api.stopWatch()
-  await blocker.api.blockMember({ params: searcher })
+  await meetAndBlock(blocker, searcher)
   await completeCall(server.url, [searcher, justMet])
   await server.queryRows('DELETE FROM alerts')
   for (const watcher of [justMet, eligible]) await watcher.api.startWatch({ body: {} })

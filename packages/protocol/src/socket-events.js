@@ -15,7 +15,7 @@ import {
 
 const availabilityRecord = z.object({ isSomeoneSearching: z.boolean() })
 
-/** `instanceId` identifies one run of the app, so that its reconnect resumes its own activity. */
+/** `instanceId` identifies the app or browser tab, so that its reconnect resumes its own activity. */
 export const handshakeInput = z.object({
   token: z.string().max(200).optional(),
   instanceId: z

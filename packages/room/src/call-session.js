@@ -6,7 +6,7 @@ import { createPeerConnection, createPeerLink } from './peer-link.js'
 
 // How long a peer connection may stay unconnected before both seats rebuild it.
 const RESTART_TIMEOUT_MS = 7000
-const REJOIN_DELAY_MS = 1000
+export const REJOIN_DELAY_MS = 1000
 
 /** Opens the WebSocket and starts the browser's WebRTC threads for one session, before its match. */
 export function prepareTransports() {
@@ -16,7 +16,7 @@ export function prepareTransports() {
   }
 }
 
-export function createCallSession({ manager, firstConnection, ticket, onChange }) {
+export function createCallSession({ manager, firstConnection, ticket, onChange, onEvicted }) {
   const signalsByEpoch = new Map()
   let link = null
   let epoch = 0
@@ -96,7 +96,10 @@ export function createCallSession({ manager, firstConnection, ticket, onChange }
     signalsByEpoch.set(signal.epoch, [...(signalsByEpoch.get(signal.epoch) ?? []), signal])
     applySignals()
   })
-  socket.on('room:closed', close)
+  socket.on('room:closed', () => {
+    close()
+    onEvicted()
+  })
   socket.on('connect', () => {
     if (wasConnected) emitIfConnected('room:connected')
   })

@@ -1,6 +1,6 @@
 // The room page. Embedded without a ticket it is the self-preview, and the app hands it a
 // `roomUrl` at the match. Opened at a `roomUrl`, it joins that call by itself.
-import { createCallSession, prepareTransports } from './call-session.js'
+import { createCallSession, prepareTransports, REJOIN_DELAY_MS } from './call-session.js'
 import { postStatus, subscribeToControls } from './frame-bridge.js'
 import { createLocalMedia } from './local-media.js'
 import { renderView } from './view.js'
@@ -39,25 +39,40 @@ function updatePage() {
   })
 }
 
+// A device that lost the call can reconnect and take the seat just before it learns that.
+function scheduleRejoin() {
+  if (isOpenedWithTicket) return
+  const evictedSession = session
+  setTimeout(() => session === evictedSession && switchRoom(controls.roomUrl), REJOIN_DELAY_MS)
+}
+
 function switchRoom(roomUrl) {
   session?.close()
   session = null
   preparedTransports ??= prepareTransports()
   if (!roomUrl) return
   const ticket = new URL(roomUrl).hash.slice(1)
-  session = createCallSession({ ...preparedTransports, ticket, onChange: updatePage })
+  session = createCallSession({
+    ...preparedTransports,
+    ticket,
+    onChange: updatePage,
+    onEvicted: scheduleRejoin,
+  })
   preparedTransports = null
 }
 
 function applyControls(nextControls) {
   const hasRoomChanged = nextControls.roomUrl !== controls.roomUrl
   controls = nextControls
-  if (controls.isCapturing) localMedia.startCapture()
+  // Android delivers no message from a backgrounded app, so the page also checks for itself.
+  const isAppInBackground = Boolean(window.ReactNativeWebView) && document.hidden
+  if (controls.isCapturing && !isAppInBackground) localMedia.startCapture()
   else localMedia.stopCapture()
   if (hasRoomChanged) switchRoom(controls.roomUrl)
   updatePage()
 }
 
+document.addEventListener('visibilitychange', () => applyControls(controls))
 subscribeToControls(applyControls)
 applyControls(
   isOpenedWithTicket ? { ...controls, roomUrl: location.href, isCapturing: true } : controls,

@@ -1,6 +1,7 @@
 // Playwright fixtures: a real server per test, and pages that fail the test on a console error.
 import { expect, test as baseTest } from '@playwright/test'
 
+import { createTestDatabase } from '../../helpers/test-database.js'
 import { startTestServer } from '../../helpers/test-server.js'
 import { createAppPage } from './app-page.js'
 
@@ -12,8 +13,18 @@ export { expect }
 export const test = baseTest.extend({
   timings: [{}, { option: true }],
 
-  async server({ timings }, provide) {
-    const server = await startTestServer({ timings })
+  database: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
+    async ({}, provide) => {
+      const database = await createTestDatabase()
+      await provide(database)
+      await database.drop()
+    },
+    { scope: 'worker' },
+  ],
+
+  async server({ database, timings }, provide) {
+    const server = await startTestServer(database, { timings })
     await provide(server)
     await server.close()
     expect(server.listErrorLogs()).toEqual([])

@@ -11,7 +11,8 @@ async function installNetworkSwitch(page) {
     (route) => (isOffline ? route.abort() : route.fallback()),
   )
   await page.routeWebSocket(/socket\.io/, (socket) => {
-    if (isOffline) socket.close()
+    // An unparsable packet fails the attempt at once; a plain close would wait for the timeout.
+    if (isOffline) socket.send('offline')
     else sockets.push(socket.connectToServer(), socket)
   })
 

@@ -27,11 +27,13 @@ const SCREENS_BY_PHASE = {
 /** Returns true while `isActive` is true, and for `delayMs` afterwards. */
 function useDelayedRelease(isActive, delayMs) {
   const [wasActive, setWasActive] = useState(isActive)
+  if (isActive && !wasActive) setWasActive(true)
   useEffect(() => {
-    const timer = setTimeout(() => setWasActive(isActive), isActive ? 0 : delayMs)
+    if (isActive) return undefined
+    const timer = setTimeout(() => setWasActive(false), delayMs)
     return () => clearTimeout(timer)
   }, [isActive, delayMs])
-  return isActive || wasActive
+  return wasActive
 }
 
 /** Draws the meeting reducer's phase over the navigator. */
@@ -53,7 +55,11 @@ export function MeetingLayer() {
   return (
     <>
       {isStageMounted && (
-        <CameraStage meeting={meeting} isPaused={reportedCall !== null} onReport={reportCall} />
+        <CameraStage
+          meeting={meeting}
+          reportedCallId={reportedCall?.callId}
+          onReport={reportCall}
+        />
       )}
       {PhaseScreen && (
         <View role="main" className="absolute inset-0">

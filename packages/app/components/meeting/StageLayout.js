@@ -34,6 +34,7 @@ export function StageLayout({ meeting, roomStatus, onReport, callProps, children
   return (
     <View
       role="main"
+      collapsable={false}
       aria-hidden={!isVisible}
       className={`absolute inset-0 bg-background ${isVisible ? '' : 'opacity-0'}`}
       style={{

@@ -12,6 +12,7 @@ import {
   FormTextField,
   RadioRow,
   Sheet,
+  SheetGroup,
   StateMessage,
   Text,
 } from '@/components/ui'
@@ -37,8 +38,7 @@ function ReasonField({ form }) {
   )
 }
 
-/** `onClose` receives `{isSubmitted}`. */
-export function ReportSheet({ member, callId = null, onSubmitted, onClose }) {
+function ReportSteps({ member, callId = null, onSubmitted, onClose }) {
   const form = useSchemaForm(reportInput, {
     reportedId: member.userId,
     callId,
@@ -67,6 +67,19 @@ export function ReportSheet({ member, callId = null, onSubmitted, onClose }) {
     )
   }
 
+  if (isConfirmingDiscard) {
+    return (
+      <ConfirmSheet
+        title="Discard this report?"
+        message="It has not been sent."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={closeSheet}
+        onClose={() => setIsConfirmingDiscard(false)}
+      />
+    )
+  }
+
   const footer = (
     <>
       <ErrorText error={report.error} />
@@ -92,16 +105,15 @@ export function ReportSheet({ member, callId = null, onSubmitted, onClose }) {
         multiline
         characterLimit={LIMITS.reportLength}
       />
-      {isConfirmingDiscard && (
-        <ConfirmSheet
-          title="Discard this report?"
-          message="It has not been sent."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          onConfirm={closeSheet}
-          onClose={() => setIsConfirmingDiscard(false)}
-        />
-      )}
     </Sheet>
+  )
+}
+
+/** Takes `member`, `callId`, `onSubmitted` and `onClose`, which receives `{isSubmitted}`. */
+export function ReportSheet(props) {
+  return (
+    <SheetGroup label="Report">
+      <ReportSteps {...props} />
+    </SheetGroup>
   )
 }

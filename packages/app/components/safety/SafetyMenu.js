@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import { useState } from 'react'
 
-import { ConfirmSheet, IconButton, ListRow, Sheet } from '@/components/ui'
+import { ConfirmSheet, IconButton, ListRow, Sheet, SheetGroup } from '@/components/ui'
 import { useApiMutation } from '@/lib/api/hooks'
 import { getShortName } from '@/lib/format'
 import { goBack } from '@/lib/navigation'
@@ -25,7 +25,44 @@ export function SafetyMenu({ member, hasProfileLink }) {
     router.push(`/profile/${member.userId}`)
   }
 
-  // iOS presents a second modal only from inside the first, so the sheets are nested.
+  const sheets = {
+    menu: (
+      <Sheet title={member.displayName} onClose={closeSheet}>
+        {hasProfileLink && (
+          <ListRow surface="raised" icon="user" title="View profile" onPress={openProfile} />
+        )}
+        <ListRow
+          surface="raised"
+          icon="flag"
+          title="Report"
+          onPress={() => setOpenSheet('report')}
+        />
+        <ListRow
+          surface="raised"
+          icon="slash"
+          title="Block"
+          onPress={() => setOpenSheet('block')}
+        />
+      </Sheet>
+    ),
+    report: (
+      <ReportSheet
+        member={member}
+        onClose={({ isSubmitted }) => (isSubmitted ? leaveScreen() : closeSheet())}
+      />
+    ),
+    block: (
+      <ConfirmSheet
+        title={`Block ${name}?`}
+        message="You will not be matched or able to message each other. They are not told, and you can undo it in Settings."
+        confirmLabel="Block member"
+        mutation={block}
+        onConfirm={() => block.mutate({ params: { id: member.userId } })}
+        onClose={closeSheet}
+      />
+    ),
+  }
+
   return (
     <>
       <IconButton
@@ -34,41 +71,7 @@ export function SafetyMenu({ member, hasProfileLink }) {
         onPress={() => setOpenSheet('menu')}
         className="-mr-3"
       />
-      {openSheet && (
-        <Sheet title={member.displayName} onClose={closeSheet}>
-          {hasProfileLink && (
-            <ListRow surface="raised" icon="user" title="View profile" onPress={openProfile} />
-          )}
-          <ListRow
-            surface="raised"
-            icon="flag"
-            title="Report"
-            onPress={() => setOpenSheet('report')}
-          />
-          <ListRow
-            surface="raised"
-            icon="slash"
-            title="Block"
-            onPress={() => setOpenSheet('block')}
-          />
-          {openSheet === 'report' && (
-            <ReportSheet
-              member={member}
-              onClose={({ isSubmitted }) => (isSubmitted ? leaveScreen() : closeSheet())}
-            />
-          )}
-          {openSheet === 'block' && (
-            <ConfirmSheet
-              title={`Block ${name}?`}
-              message="You will not be matched or able to message each other. They are not told, and you can undo it in Settings."
-              confirmLabel="Block member"
-              mutation={block}
-              onConfirm={() => block.mutate({ params: { id: member.userId } })}
-              onClose={closeSheet}
-            />
-          )}
-        </Sheet>
-      )}
+      {openSheet && <SheetGroup label={member.displayName}>{sheets[openSheet]}</SheetGroup>}
     </>
   )
 }

@@ -42,7 +42,13 @@ const ROUTE_GROUPS = [
 function RouteStack({ stage }) {
   const isCovered = useSelector((state) => selectPhase(state) !== 'idle')
   return (
-    <View role="main" aria-hidden={isCovered} inert={isCovered} className="flex-1">
+    <View
+      role="main"
+      collapsable={false}
+      aria-hidden={isCovered}
+      inert={isCovered}
+      className="flex-1"
+    >
       <Stack screenOptions={{ headerShown: false }}>
         {ROUTE_GROUPS.map(({ stages, routes }) => (
           <Stack.Protected key={routes[0]} guard={stages.includes(stage)}>

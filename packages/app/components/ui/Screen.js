@@ -1,4 +1,5 @@
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
+import { KeyboardAvoider } from '@demitasse/platform'
+import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSelector } from 'react-redux'
 
@@ -59,11 +60,11 @@ export function Screen({ isTab, hasBackButton = !isTab, footer, children, ...hea
       className="flex-1 bg-background"
       style={{ paddingTop: insets.top, paddingBottom: isTab ? 0 : insets.bottom }}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <KeyboardAvoider>
         {Boolean(headerProps.title) && <Header hasBackButton={hasBackButton} {...headerProps} />}
         <View className="flex-1">{children}</View>
         {footer && <View className={`${COLUMN_CLASSES} gap-3 pb-4 pt-3`}>{footer}</View>}
-      </KeyboardAvoidingView>
+      </KeyboardAvoider>
     </View>
   )
 }

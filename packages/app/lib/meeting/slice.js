@@ -1,7 +1,7 @@
 // The search-and-call flow as one pure reducer. `entry`, `call` and `event` mirror the server.
 import { createSlice } from '@reduxjs/toolkit'
 
-import { getServerEventType, socketClosed } from '@/lib/realtime/slice'
+import { getServerEventType, socketClosed, socketConnected } from '@/lib/realtime/slice'
 
 const IDLE_FIELDS = {
   // 'permission', 'preview', then 'joining', between the tap on Start and the server's answer.
@@ -28,7 +28,7 @@ export function isCallOpen(call) {
 }
 
 function queueExit(state, name, payload = {}) {
-  state.pendingExits.push({ name, payload })
+  state.pendingExits.push({ name, payload, isDelayed: false })
 }
 
 function leaveMeeting(state) {
@@ -124,6 +124,9 @@ export const meetingSlice = createSlice({
         handleEvent(state, action.payload),
       )
     }
+    builder.addCase(socketConnected, (state) => {
+      for (const exit of state.pendingExits) exit.isDelayed = true
+    })
     builder.addCase(socketClosed, () => initialState)
   },
 })

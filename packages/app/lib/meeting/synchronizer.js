@@ -9,9 +9,11 @@ export function createSynchronizer({ dispatch, getState }, socketLink) {
   let isSyncRequired = false
   let runningSync = null
 
-  async function sendExit({ name, payload }) {
+  /** A delayed exit is dropped if another device has taken over in the meantime. */
+  async function sendExit({ name, payload, isDelayed }) {
     try {
-      await socketLink.sendEvent(name, payload)
+      const isObsolete = isDelayed && (await socketLink.sendEvent('activity:sync')).isOnOtherDevice
+      if (!isObsolete) await socketLink.sendEvent(name, payload)
     } catch (error) {
       if (error.isRetryable) throw error
     }

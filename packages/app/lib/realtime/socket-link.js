@@ -1,7 +1,6 @@
 // The Socket.IO connection. It turns socket events into Redux actions.
-import { subscribeToForeground, subscribeToNetwork } from '@demitasse/platform'
+import { getInstanceId, subscribeToForeground, subscribeToNetwork } from '@demitasse/platform'
 import { ApiError } from '@demitasse/protocol'
-import { nanoid } from '@reduxjs/toolkit'
 import { io } from 'socket.io-client'
 
 import {
@@ -16,7 +15,6 @@ const ACK_TIMEOUT_MS = 10_000
 const REFUSAL_RETRY_MS = 2000
 
 export function createSocketLink({ apiUrl, dispatch, onRefusal }) {
-  const instanceId = nanoid()
   const socket = io(apiUrl, {
     transports: ['websocket'],
     autoConnect: false,
@@ -47,7 +45,7 @@ export function createSocketLink({ apiUrl, dispatch, onRefusal }) {
 
   /** Connects with `token` and returns a function that closes the connection. */
   function openConnection(token) {
-    socket.auth = { token, instanceId }
+    socket.auth = { token, instanceId: getInstanceId() }
     socket.connect()
 
     const reconnectNow = () => socket.disconnect().connect()

@@ -3,7 +3,7 @@ import { calculateAge, LIMITS } from '@demitasse/core'
 import { ApiError } from '@demitasse/protocol'
 
 import { createSession, deleteSignUpSessions, selectUserByEmail } from '../auth/index.js'
-import { lockAllPairing } from '../database/index.js'
+import { lockAllPairing, lockMember } from '../database/index.js'
 import { createDisconnectMessage } from '../realtime/index.js'
 import { inheritSeparations } from '../safety/index.js'
 import { createKeyedHasher } from '../signing.js'
@@ -67,6 +67,7 @@ export function createAccountService(
   function deleteAccount(userId) {
     return database.runTransaction(async (transaction) => {
       await lockAllPairing(transaction)
+      await lockMember(transaction, userId)
       await disconnectMember(transaction, userId)
       const user = await store.lockUndeletedUser(transaction, userId)
       if (!user) throw new ApiError('unauthenticated')

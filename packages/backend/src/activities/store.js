@@ -75,7 +75,7 @@ export function updateActivityOwner(client, { userId, sessionId, instanceId, soc
 
 /**
  * Gives each client its own session's activity if the same app instance owned it or the owning
- * socket is gone. Returns the `userId` of those that are searching.
+ * socket is gone. Returns the `userId` of those whose activity is in progress.
  */
 export function reattachActivities(client, socketClients) {
   return client.queryRows(
@@ -87,9 +87,9 @@ export function reattachActivities(client, socketClients) {
          instance_id = "instanceId" OR socket_id = "socketId"
          OR NOT EXISTS (SELECT FROM connected_sockets WHERE id = socket_id)
        )
-       RETURNING "userId", is_busy, entry_id
+       RETURNING "userId", is_busy, event_id
      )
-     SELECT "userId" FROM reattached WHERE is_busy AND entry_id IS NOT NULL`,
+     SELECT "userId" FROM reattached WHERE is_busy OR event_id IS NOT NULL`,
     [JSON.stringify(socketClients)],
   )
 }

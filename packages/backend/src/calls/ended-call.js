@@ -6,6 +6,6 @@ import { selectOwnCall } from './store.js'
 /** Returns the call if `userId` took part in it and it has ended; throws otherwise. */
 export async function requireEndedCall(client, { callId, userId }) {
   const call = requireFound(await selectOwnCall(client, { callId, userId }))
-  if (call.state !== 'ended') throw new ApiError('call_not_ended')
+  if (!call.isOver) throw new ApiError('call_not_ended')
   return call
 }

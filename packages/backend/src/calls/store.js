@@ -28,6 +28,7 @@ export function insertCalls(
 export function selectOwnCall(client, { callId, userId }) {
   return client.queryRow(
     `SELECT id, state, due_at IS NOT NULL AS "isRoomOpen",
+       state = 'ended' OR ends_at <= clock_timestamp() AS "isOver",
        CASE WHEN user_a = $2 THEN user_b ELSE user_a END AS "partnerId"
      FROM calls WHERE id = $1 AND $2 IN (user_a, user_b)`,
     [callId, userId],
@@ -110,7 +111,7 @@ export function closeDueCalls(transaction, roomCloseDelayMs) {
        ended_at = clock_timestamp(), due_at = ends_at + $1 * interval '1 millisecond'
      WHERE id = ANY(ARRAY(
        SELECT id FROM calls WHERE due_at <= now() AND state IN ('pending', 'live')
-       ORDER BY due_at LIMIT ${DEADLINE_BATCH_SIZE} FOR NO KEY UPDATE
+       ORDER BY due_at LIMIT ${DEADLINE_BATCH_SIZE} FOR NO KEY UPDATE SKIP LOCKED
      ))
      RETURNING ${CLOSED_CALL_COLUMNS}`,
     [roomCloseDelayMs],

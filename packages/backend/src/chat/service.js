@@ -2,7 +2,8 @@
 import { createPairId } from '@demitasse/core'
 import { ApiError } from '@demitasse/protocol'
 
-import { lockPair, selectPairStatus } from '../connections/index.js'
+import { selectPairStatus } from '../connections/index.js'
+import { lockPair } from '../database/index.js'
 import { requireFound } from '../errors.js'
 import { requireActiveUser } from '../profiles/index.js'
 import { createUserMessage } from '../realtime/index.js'

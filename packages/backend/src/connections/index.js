@@ -11,7 +11,6 @@ import { createConnectionService } from './service.js'
 
 export { selectPairStatus } from './connection-store.js'
 export { declineRequestsBetween, selectMetMembers } from './request-store.js'
-export { lockPair } from './service.js'
 
 const nameCursor = z
   .tuple([z.string().refine((name) => !name.includes('\0')), z.guid()])

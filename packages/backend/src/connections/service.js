@@ -3,17 +3,12 @@ import { createPairId } from '@demitasse/core'
 import { ApiError } from '@demitasse/protocol'
 
 import { requireEndedCall } from '../calls/index.js'
-import { lockKey } from '../database/index.js'
+import { lockPair } from '../database/index.js'
 import { requireFound } from '../errors.js'
 import { requireActiveUser } from '../profiles/index.js'
 import { createDataChangedMessage } from '../realtime/index.js'
 import { insertConnection, selectPairStatus } from './connection-store.js'
 import * as store from './request-store.js'
-
-/** Serializes the requests, messages, blocks and reports between two members. */
-export function lockPair(transaction, firstUserId, secondUserId) {
-  return lockKey(transaction, `pair:${createPairId(firstUserId, secondUserId)}`)
-}
 
 export function createConnectionService({ database, realtime }, { notifications }) {
   async function saveAnswer(transaction, { id, fromUser, toUser }, state) {

@@ -1,4 +1,5 @@
-// Transaction-scoped advisory locks. Take them before any row lock.
+// Transaction-scoped advisory locks. The order is pairing, member, pair, then row locks.
+import { createPairId } from '@demitasse/core'
 
 export async function lockKey(transaction, key) {
   await transaction.queryRows('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [key])
@@ -21,4 +22,23 @@ export async function lockPairing(transaction, key) {
 /** Excludes every `lockPairing` holder, so that no pair is made from eligibility read earlier. */
 export function lockAllPairing(transaction) {
   return lockKey(transaction, 'pairing')
+}
+
+/** Excludes every `lockPair` holder that involves the member. */
+export function lockMember(transaction, userId) {
+  return lockKey(transaction, `member:${userId}`)
+}
+
+/** Serializes the requests, messages, blocks and reports between two members. */
+export async function lockPair(transaction, firstUserId, secondUserId) {
+  await transaction.queryRows(
+    `SELECT pg_advisory_xact_lock_shared(hashtextextended($1, 0)),
+       pg_advisory_xact_lock_shared(hashtextextended($2, 0)),
+       pg_advisory_xact_lock(hashtextextended($3, 0))`,
+    [
+      `member:${firstUserId}`,
+      `member:${secondUserId}`,
+      `pair:${createPairId(firstUserId, secondUserId)}`,
+    ],
+  )
 }

@@ -90,7 +90,8 @@ export function evictDisconnectedAttendee(client, eventId) {
 
 export async function selectAttendedCallIds(client, { eventId, userId }) {
   const calls = await client.queryRows(
-    'SELECT id FROM calls WHERE event_id = $1 AND $2 IN (user_a, user_b) AND started_at IS NOT NULL',
+    `SELECT id FROM calls WHERE event_id = $1 AND $2 IN (user_a, user_b) AND started_at IS NOT NULL
+       AND NOT EXISTS (SELECT FROM separated_pairs WHERE user_id = user_a AND other_id = user_b)`,
     [eventId, userId],
   )
   return calls.map((call) => call.id)

@@ -43,7 +43,7 @@ export async function selectMembers(client, chapterId, userIds) {
   if (userIds.length === 0) return []
   return client.queryRows(
     `SELECT member.user_id AS "userId", status, credits, has_profile AS "hasProfile", card,
-       coalesce(is_busy, false) AS "isBusy",
+       coalesce(is_busy, false) AS "isBusy", event_id IS NOT NULL AS "isAttendingEvent",
        is_busy AND EXISTS (SELECT FROM connected_sockets WHERE id = socket_id) AS "isConnected",
        $1::uuid IS NULL OR EXISTS (
          SELECT FROM chapter_members WHERE chapter_id = $1 AND user_id = member.user_id

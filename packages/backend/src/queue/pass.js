@@ -4,6 +4,7 @@ import { v7 as generateOrderedId } from 'uuid'
 
 import { startActivities } from '../activities/index.js'
 import { buildCall, getSeats } from '../calls/index.js'
+import { createUserMessage } from '../realtime/index.js'
 import { getRefusalCode } from './admission.js'
 import * as store from './pass-store.js'
 import { lockPool } from './pool-lock.js'
@@ -20,7 +21,7 @@ function serializeEntry({ id, userId, state, enqueuedAt, expiresAt, preferFitUnt
   }
 }
 
-export function createPassRunner({ database, timings }, { calls }) {
+export function createPassRunner({ database, realtime, timings }, { calls }) {
   const { fitOverrideMs } = timings
 
   /** Returns `{socketClient, entry}` or `{refusalCode}` for each join, in order. */
@@ -135,6 +136,13 @@ export function createPassRunner({ database, timings }, { calls }) {
       )
       for (const entry of entries) applyOutcome(entry, callIdsByUserId.get(entry.userId), pass)
       await savePass({ admissions, waitingEntries, newCalls }, pass)
+
+      // A search replaces the attendance of an event, which another device may be showing.
+      const formerAttendees = joinMembers.filter((member) => member.isAttendingEvent)
+      realtime.publishOnCommit(
+        transaction,
+        formerAttendees.map(({ userId }) => createUserMessage(userId, 'activity:changed')),
+      )
 
       return results.map((result) =>
         result.entry ? { entry: serializeEntry(result.entry, chapterId) } : result,

@@ -1,9 +1,10 @@
 // Rules for reports and blocks. The other member receives no event about either.
 import { selectOwnCall } from '../calls/index.js'
-import { declineRequestsBetween, lockPair } from '../connections/index.js'
-import { lockAllPairing } from '../database/index.js'
+import { declineRequestsBetween } from '../connections/index.js'
+import { lockAllPairing, lockPair } from '../database/index.js'
 import { requireFound } from '../errors.js'
 import { deleteNotificationsBetween } from '../notifications/index.js'
+import { selectRelationship } from '../profiles/index.js'
 import { createDataChangedMessage } from '../realtime/index.js'
 import * as store from './store.js'
 
@@ -38,8 +39,11 @@ export function createSafetyService({ database, realtime }, { calls, queue }) {
     })
   }
 
-  function blockMember(ownerId, targetId) {
-    return database.runTransaction((transaction) =>
+  /** The block list shows the member's card, so only an acquaintance can be blocked. */
+  async function blockMember(ownerId, targetId) {
+    const { isAcquainted } = await selectRelationship(database, ownerId, targetId)
+    requireFound(isAcquainted)
+    await database.runTransaction((transaction) =>
       separateMembers(transaction, { ownerId, targetId, kind: 'block' }),
     )
   }

@@ -1,5 +1,6 @@
 // Restores a client's search, call or event after a reconnect, and moves it between devices.
 import { claimActivity, dismissOutcome, reattachActivities } from '../activities/index.js'
+import { createUserMessage } from '../realtime/index.js'
 import { createSnapshotReader } from './snapshot.js'
 
 export function registerSync(context, { calls, queue }) {
@@ -11,8 +12,12 @@ export function registerSync(context, { calls, queue }) {
   }
 
   realtime.onClientsConnected(async (socketClients) => {
-    const searchingMembers = await reattachActivities(database, socketClients)
-    await Promise.all(searchingMembers.map(({ userId }) => queue.recheckSearch(userId)))
+    const members = await reattachActivities(database, socketClients)
+    // The previous owner can still be connected, as after duplicating a browser tab.
+    realtime.publishMessages(
+      members.map(({ userId }) => createUserMessage(userId, 'activity:changed')),
+    )
+    await Promise.all(members.map(({ userId }) => queue.recheckSearch(userId)))
   })
   realtime.addEvents({
     'activity:sync': syncActivity,

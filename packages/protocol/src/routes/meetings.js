@@ -46,10 +46,10 @@ export const MEETING_ROUTES = {
   }),
   stopWatch: defineRoute('DELETE /queue/watch', 'Cancel the watch'),
 
-  getCall: defineRoute('GET /calls/:id', 'Read the partner and connection state of a call', {
+  getCall: defineRoute('GET /calls/:id', 'Read the connection state with a call partner', {
     topic: 'connections',
     params: idParams,
-    response: metMemberRecord,
+    response: metMemberRecord.omit({ partner: true }),
   }),
   submitFeedback: defineRoute('POST /calls/:id/feedback', 'Rate an ended call', {
     params: idParams,
