@@ -18,10 +18,6 @@ export async function startTcpProxy({
     source.on('close', () => isDroppingTraffic || destination.end())
   }
 
-  function destroySockets() {
-    for (const socket of sockets) socket.destroy()
-  }
-
   server.on(event, (client) => {
     const upstream = net.connect(targetPort, '127.0.0.1')
     forwardTraffic(client, upstream)
@@ -34,12 +30,8 @@ export async function startTcpProxy({
     dropTraffic() {
       isDroppingTraffic = true
     },
-    restoreTraffic() {
-      destroySockets()
-      isDroppingTraffic = false
-    },
     close() {
-      destroySockets()
+      for (const socket of sockets) socket.destroy()
       server.close()
     },
   }

@@ -9,7 +9,7 @@ import { registerConnections } from './connections/index.js'
 import { createDatabase } from './database/index.js'
 import { registerDevices } from './devices/index.js'
 import { registerEvents } from './events/index.js'
-import { createHttpApp, createRouter, serveStaticFiles } from './http/index.js'
+import { createHttpApp, createRouter, serveStaticFiles, trackConnections } from './http/index.js'
 import { registerMedia } from './media/index.js'
 import { registerNotifications } from './notifications/index.js'
 import { registerProfiles } from './profiles/index.js'
@@ -24,7 +24,7 @@ import { createSweep } from './sweep.js'
 import { registerSync } from './sync/index.js'
 import { registerWatches } from './watches/index.js'
 
-// How long shutdown waits for HTTP requests in progress.
+// How long shutdown waits for requests in progress and for sockets to close.
 const DRAIN_TIMEOUT_MS = 5000
 
 function registerFeatures(context) {
@@ -72,6 +72,7 @@ export async function startServer(dependencies) {
   const base = { rateLimits: RATE_LIMITS, ...dependencies, database, sweep, authenticateClient }
 
   const app = await createHttpApp(base)
+  const destroyConnections = trackConnections(app.server)
   const realtime = await startRealtime({ ...base, httpServer: app.server })
   await serveStaticFiles(app, base)
   registerFeatures({ ...base, realtime, router: createRouter({ ...base, app }) })
@@ -81,7 +82,7 @@ export async function startServer(dependencies) {
 
   return {
     async close() {
-      const drainTimer = setTimeout(() => app.server.closeAllConnections(), DRAIN_TIMEOUT_MS)
+      const drainTimer = setTimeout(destroyConnections, DRAIN_TIMEOUT_MS)
       await sweep.stop()
       await realtime.close()
       await app.close()

@@ -192,6 +192,7 @@ test('a silently dead network is noticed by the heartbeat', async (context) => {
 
   const ben = await server.createMember()
   assert.equal((await ben.sendEvent('queue:join')).state, 'waiting')
+  proxy.close()
 })
 
 test('an app instance resumes its search before its old socket times out', async (context) => {
