@@ -68,7 +68,7 @@ export default [
     files: [
       'packages/room/src/**/*.js',
       '**/*.web.js',
-      'test/{e2e,relay}/**/*.js',
+      'test/{audit,e2e,relay}/**/*.js',
       'bench/suites/*.js',
     ],
     languageOptions: { globals: globals.browser },

@@ -17,6 +17,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'app', testDir: 'test/e2e' },
+    { name: 'audit', testDir: 'test/audit' },
     { name: 'relay', testDir: 'test/relay' },
   ],
 })

@@ -67,6 +67,7 @@ function startMetro() {
       API_URL,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_METRO_LAZY: '1',
       EXPO_UNSTABLE_HEADLESS: '1',
     },
   })

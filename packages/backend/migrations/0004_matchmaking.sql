@@ -69,7 +69,7 @@ CREATE INDEX waiting_entries_by_deadline ON queue_entries (due_at) WHERE state =
 CREATE INDEX waiting_entries_by_pool ON queue_entries (get_pool_id(chapter_id), enqueued_at, id)
   WHERE state = 'waiting';
 CREATE INDEX closed_entries_by_pool ON queue_entries (get_pool_id(chapter_id), enqueued_at)
-  WHERE state <> 'waiting';
+  INCLUDE (user_id, chapter_id) WHERE state <> 'waiting';
 
 -- The primary key limits a member to one search or call across all devices. When `is_busy` turns
 -- false, `entry_id` or `call_id` stays as the outcome to show until the member dismisses it.

@@ -30,7 +30,7 @@ CREATE TABLE contacts (
   thread_sort_key bigint,
   PRIMARY KEY (pair_id, user_id),
   UNIQUE (other_id, user_id)
-);
+) WITH (fillfactor = 50);
 CREATE INDEX ON contacts (user_id, sort_name, other_id);
 CREATE INDEX ON contacts (user_id, thread_sort_key) WHERE thread_sort_key IS NOT NULL;
 

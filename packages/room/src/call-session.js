@@ -2,7 +2,7 @@
 import { ROOM_NAMESPACE } from '@demitasse/protocol'
 import { Manager } from 'socket.io-client'
 
-import { createPeerConnection, createPeerLink } from './peer-link.js'
+import { createPeerConnection, createPeerLink, warmUpNegotiation } from './peer-link.js'
 
 // How long a peer connection may stay unconnected before both seats rebuild it.
 const RESTART_TIMEOUT_MS = 7000
@@ -10,6 +10,7 @@ export const REJOIN_DELAY_MS = 1000
 
 /** Opens the WebSocket and starts the browser's WebRTC threads for one session, before its match. */
 export function prepareTransports() {
+  warmUpNegotiation()
   return {
     manager: new Manager({ transports: ['websocket'], reconnectionDelayMax: 2000 }),
     firstConnection: createPeerConnection(),

@@ -6,6 +6,14 @@ export function createPeerConnection() {
   return new RTCPeerConnection(BASE_CONFIGURATION)
 }
 
+/** Makes the browser enumerate its codecs, which would otherwise delay the first offer or answer. */
+export async function warmUpNegotiation() {
+  const connection = createPeerConnection()
+  for (const kind of KINDS) connection.addTransceiver(kind)
+  await connection.setLocalDescription()
+  connection.close()
+}
+
 export function createPeerLink({ connection, rtcConfiguration, isOfferer, sendSignal, onChange }) {
   connection.setConfiguration({ ...BASE_CONFIGURATION, ...rtcConfiguration })
   const channel = connection.createDataChannel('enabled-kinds', { negotiated: true, id: 0 })

@@ -1,5 +1,5 @@
 import { RoomFrame, useKeepAwake } from '@demitasse/platform'
-import { useDeferredValue, useState } from 'react'
+import { useState } from 'react'
 
 import { isCameraPhase } from '@/lib/meeting/selectors'
 import { useRoomStatus } from '@/lib/meeting/use-room-status'
@@ -22,13 +22,11 @@ export function CameraStage({ meeting, reportedCallId, onReport }) {
     startStep,
     isWaiting: isCapturing && !isInCall,
   })
-  // Deferring the layout lets the frame start connecting before the Call screen has rendered.
-  const displayedMeeting = useDeferredValue(meeting)
   useKeepAwake()
 
   return (
     <StageLayout
-      meeting={displayedMeeting}
+      meeting={meeting}
       roomStatus={roomStatus}
       onReport={onReport}
       callProps={{

@@ -6,11 +6,25 @@ import { useSelector } from 'react-redux'
 import { MeetingLayer } from '@/components/meeting/MeetingLayer'
 import { COLUMN_CLASSES } from '@/components/ui'
 import { WatchAlertBanner } from '@/components/watch/WatchAlertBanner'
+import { useApiList } from '@/lib/api/hooks'
 import { useRuntime } from '@/lib/runtime-context'
 import { selectSession } from '@/lib/session/slice'
 
 import { NotificationBanner } from './NotificationBanner'
 import { PushBridge } from './PushBridge'
+
+// These lists stay current before their tabs are opened, so that they can be read offline.
+const OFFLINE_LISTS = [
+  'listConnections',
+  'listConnectionRequests',
+  'listThreads',
+  'listNotifications',
+]
+
+function ListSubscription({ routeName }) {
+  useApiList(routeName)
+  return null
+}
 
 /** What runs above every screen for an active member: the socket, the meeting flow and banners. */
 export function MemberLayer() {
@@ -23,6 +37,9 @@ export function MemberLayer() {
   return (
     <>
       {pushChannel && <PushBridge pushChannel={pushChannel} />}
+      {OFFLINE_LISTS.map((routeName) => (
+        <ListSubscription key={routeName} routeName={routeName} />
+      ))}
       <MeetingLayer />
       <View className={`${COLUMN_CLASSES} absolute gap-2`} style={{ top: insets.top + 8 }}>
         <WatchAlertBanner />

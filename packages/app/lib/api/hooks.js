@@ -5,7 +5,7 @@ import { useRuntime } from '@/lib/runtime-context'
 
 import { getQueryKey, invalidateTopics } from './query-client'
 
-export function flattenPages({ pages }) {
+function flattenPages({ pages }) {
   return pages.flatMap((page) => page.items)
 }
 
@@ -22,20 +22,14 @@ export function useApiQuery(routeName, input, options) {
 export function useApiList(routeName, input, options) {
   const { api } = useRuntime()
   return useInfiniteQuery({
-    ...buildListOptions(api, routeName, input),
-    select: flattenPages,
-    ...options,
-  })
-}
-
-export function buildListOptions(api, routeName, input) {
-  return {
     queryKey: getQueryKey(routeName, input),
     queryFn: ({ pageParam, signal }) =>
       api[routeName]({ ...input, query: { ...input?.query, cursor: pageParam }, signal }),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
-  }
+    select: flattenPages,
+    ...options,
+  })
 }
 
 /** Stays pending until the topics in `invalidates` have been refetched. */

@@ -1,5 +1,4 @@
 // Keeps the query cache in step with server events and the session.
-import { buildListOptions } from '@/lib/api/hooks'
 import { invalidateTopics } from '@/lib/api/query-client'
 import { messageDelivered } from '@/lib/outbox/slice'
 import { isSessionEnd } from '@/lib/session/slice'
@@ -7,21 +6,13 @@ import { isSessionEnd } from '@/lib/session/slice'
 import { cacheMessage, cacheReadReceipt } from './message-cache'
 import { getServerEventType, resyncRequested } from './slice'
 
-// Loaded before their tabs are opened, so that they can be read offline.
-const OFFLINE_LISTS = [
-  'listConnections',
-  'listConnectionRequests',
-  'listThreads',
-  'listNotifications',
-]
-
 const TOPICS_BY_NOTIFICATION_TYPE = {
   request: ['connections'],
   accepted: ['connections'],
   join_request: ['chapters'],
 }
 
-export function createCacheMiddleware({ api, persister, queryClient }) {
+export function createCacheMiddleware({ persister, queryClient }) {
   const handlers = {
     [getServerEventType('data:changed')]: ({ topics }) => invalidateTopics(queryClient, topics),
     [getServerEventType('call:ended')]: () => invalidateTopics(queryClient, ['account']),
@@ -34,11 +25,7 @@ export function createCacheMiddleware({ api, persister, queryClient }) {
     [getServerEventType('chat:read')]: (receipt) => cacheReadReceipt(queryClient, receipt),
     [getServerEventType('chat:message')]: (message) => cacheMessage(queryClient, message),
     [messageDelivered.type]: (message) => cacheMessage(queryClient, message),
-    [resyncRequested.type]() {
-      queryClient.invalidateQueries()
-      for (const routeName of OFFLINE_LISTS)
-        queryClient.prefetchInfiniteQuery(buildListOptions(api, routeName))
-    },
+    [resyncRequested.type]: () => queryClient.invalidateQueries(),
   }
 
   return () => (next) => (action) => {

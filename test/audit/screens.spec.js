@@ -16,11 +16,11 @@ import {
   pressButton,
   startSearch,
   submitBirthDate,
-} from './support/actions.js'
-import { expect, test } from './support/fixtures.js'
-import { openWithNetworkSwitch } from './support/network.js'
-import { setCaptureError } from './support/page-probes.js'
-import { auditScreen } from './support/screen-audit.js'
+} from '../e2e/support/actions.js'
+import { expect, test } from '../e2e/support/fixtures.js'
+import { openWithNetworkSwitch } from '../e2e/support/network.js'
+import { setCaptureError } from '../e2e/support/page-probes.js'
+import { auditScreen } from './screen-audit.js'
 
 const LONG_PROFILE = {
   displayName: 'Wolfeschlegelsteinhausenbergerdorff-Featherstonehaugh 李小龙',
