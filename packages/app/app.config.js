@@ -49,7 +49,7 @@ module.exports = function createExpoConfig({ projectRoot }) {
     experiments: { baseUrl: '/app' },
     extra: { apiUrl: readApiUrl() },
     plugins: [
-      'expo-router',
+      ['expo-router', { sitemap: false }],
       'expo-font',
       ['expo-secure-store', { faceIDPermission: false }],
       ['expo-camera', { ...CAPTURE_PERMISSIONS, barcodeScannerEnabled: false }],

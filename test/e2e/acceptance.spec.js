@@ -40,8 +40,8 @@ test('acceptance checks 4 and 5: no match and call end, after the real 120 secon
 }) => {
   test.setTimeout(240_000)
   const { ann, ben } = await openVideoCall(openNewMember)
-  const loner = await openNewMember()
-  await startSearch(loner.page)
+  const loneSearcher = await openNewMember()
+  await startSearch(loneSearcher.page)
   for (const { page } of [ann, ben]) await recordTimerTexts(page)
 
   await test.step('acceptance check 5: the call ends at 0:00 on both sides and Feedback opens', async () => {
@@ -57,9 +57,11 @@ test('acceptance checks 4 and 5: no match and call end, after the real 120 secon
   })
 
   await test.step('acceptance check 4: a lone search ends in no match with the balance unchanged', async () => {
-    await expect(loner.page.getByText('No one available right now')).toBeVisible(FULL_DURATION)
-    await expect(getButton(loner.page, 'Retry')).toBeEnabled()
-    expect(await getCredits(loner)).toBe(10)
+    await expect(loneSearcher.page.getByText('No one available right now')).toBeVisible(
+      FULL_DURATION,
+    )
+    await expect(getButton(loneSearcher.page, 'Retry')).toBeEnabled()
+    expect(await getCredits(loneSearcher)).toBe(10)
     expect(await countRows(server, "queue_entries WHERE closed_at - enqueued_at >= '120 s'")).toBe(
       1,
     )
@@ -192,18 +194,24 @@ test('acceptance check 12: after deletion the address gets a fresh account and o
   server,
   openApp,
 }) => {
-  const leaver = await server.createMember({ displayName: 'Old Name' })
+  const deletedMember = await server.createMember({ displayName: 'Old Name' })
   const contact = await server.createMember()
-  await sendMessage(leaver, await createConnection(server.url, [leaver, contact]), 'See you around')
-  const page = await openApp(leaver, { path: '/settings' })
+  await sendMessage(
+    deletedMember,
+    await createConnection(server.url, [deletedMember, contact]),
+    'See you around',
+  )
+  const page = await openApp(deletedMember, { path: '/settings' })
 
   await pressButton(page, 'Delete account')
   await fillTextbox(page, 'Type DELETE to confirm', 'DELETE')
   await pressButton(page, 'Delete my account')
 
-  await completeSignUp(page, server, { email: leaver.email, displayName: 'New Name' })
+  await completeSignUp(page, server, { email: deletedMember.email, displayName: 'New Name' })
   await expectText(page, '10 credits')
-  await expect(contact.api.getProfile({ params: leaver })).rejects.toMatchObject({ status: 404 })
+  await expect(contact.api.getProfile({ params: deletedMember })).rejects.toMatchObject({
+    status: 404,
+  })
   const contactPage = await openApp(contact, { path: '/inbox/messages' })
   await pressButton(contactPage, /Deleted member/)
   await expectHeading(contactPage, 'Deleted member')

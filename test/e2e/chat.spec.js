@@ -84,12 +84,16 @@ test('Inbox, Directory and Profile read from the cache after an offline restart'
   await expectHeading(page, 'Bén Ito')
 })
 
-test('signing out warns about unsent messages', async ({ server, openApp }) => {
+test('signing out warns before it deletes unsent messages', async ({ server, openApp }) => {
   const { page } = await openChatOffline(server, openApp)
   await submitMessage(page, 'Unsent note')
   await page.goto('/app/settings')
   await pressButton(page, 'Sign out')
   await expectText(page, 'You have 1 unsent message')
+
+  await pressButton(page, 'Yes, sign out')
+
+  await expect.poll(() => readStorage(page)).not.toContain('Unsent note')
 })
 
 test('signing out clears what the device stored', async ({ server, openApp }) => {

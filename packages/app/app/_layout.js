@@ -1,1 +1,2 @@
+export { ErrorBoundary } from '@/components/shell/ErrorBoundary'
 export { RootNavigator as default } from '@/components/shell/RootNavigator'

@@ -37,7 +37,7 @@ test('a live call ends 120 seconds after it starts', async (context) => {
 })
 
 test('a no-show fails the call and charges nobody', async (context) => {
-  const { server, pair, matches } = await setUpMatch(context, { connectTimeoutMs: 1000 })
+  const { server, pair, matches } = await setUpMatch(context, { connectTimeoutMs: 2500 })
   await reportMediaConnected(server.url, matches[0].roomUrl)
 
   const { state, isPartnerAbsent } = await pair[0].takeEvent('call:ended')

@@ -47,30 +47,36 @@ test('deletion needs the confirmation word', async (context) => {
 
 test('no table keeps the name, address, birth date or photo', async (context) => {
   const server = await setUpServer(context)
-  const leaver = await server.createMember({
+  const deletedMember = await server.createMember({
     email: 'zebulon@example.com',
     displayName: 'Zebulon Quixote',
   })
   const contact = await server.createMember()
-  await server.queryRows("UPDATE users SET birth_date = '1961-07-15' WHERE id = $1", [leaver.id])
-  const { photoPath } = await leaver.api.uploadPhoto({ body: await createPhotoForm() })
-  await sendMessage(leaver, await createConnection(server.url, [leaver, contact]), 'Hello')
-  await createChapter([contact, leaver])
+  await server.queryRows("UPDATE users SET birth_date = '1961-07-15' WHERE id = $1", [
+    deletedMember.id,
+  ])
+  const { photoPath } = await deletedMember.api.uploadPhoto({ body: await createPhotoForm() })
+  await sendMessage(
+    deletedMember,
+    await createConnection(server.url, [deletedMember, contact]),
+    'Hello',
+  )
+  await createChapter([contact, deletedMember])
   const personalData = new RegExp(`zebulon|quixote|1961-07-|${photoPath.split('/').at(-1)}`, 'i')
   assert.match(await dumpAllTables(server), personalData)
 
-  await deleteAccount(leaver)
+  await deleteAccount(deletedMember)
 
   assert.doesNotMatch(await dumpAllTables(server), personalData)
 })
 
 test('the other member keeps a read-only thread from "Deleted member"', async (context) => {
   const server = await setUpServer(context)
-  const [leaver, contact] = await server.createMembers(2)
-  const threadId = await createConnection(server.url, [leaver, contact])
-  await sendMessage(leaver, threadId, 'Goodbye')
+  const [deletedMember, contact] = await server.createMembers(2)
+  const threadId = await createConnection(server.url, [deletedMember, contact])
+  await sendMessage(deletedMember, threadId, 'Goodbye')
 
-  await deleteAccount(leaver)
+  await deleteAccount(deletedMember)
 
   const [thread] = (await contact.api.listThreads()).items
   assert.deepEqual(
@@ -83,17 +89,17 @@ test('the other member keeps a read-only thread from "Deleted member"', async (c
 
 test('deletion during a search cancels it', async (context) => {
   const server = await setUpServer(context)
-  const leaver = await server.createMember()
-  await leaver.sendEvent('queue:join')
-  await deleteAccount(leaver)
+  const deletedMember = await server.createMember()
+  await deletedMember.sendEvent('queue:join')
+  await deleteAccount(deletedMember)
   assert.equal(await countRows(server, "queue_entries WHERE state = 'cancelled'"), 1)
 })
 
 test('deletion during a call ends it for the partner', async (context) => {
   const server = await setUpServer(context)
-  const [leaver, partner] = await server.createMembers(2)
-  await startLiveCall(server.url, [leaver, partner])
-  await deleteAccount(leaver)
+  const [deletedMember, partner] = await server.createMembers(2)
+  await startLiveCall(server.url, [deletedMember, partner])
+  await deleteAccount(deletedMember)
   assert.equal((await partner.takeEvent('call:ended')).state, 'ended')
 })
 
@@ -185,10 +191,10 @@ test('a new account inherits a suspension', async (context) => {
 test('a connection request racing a deletion does not survive it', async (context) => {
   const server = await setUpServer(context)
   for (let attempt = 0; attempt < 8; attempt++) {
-    const [leaver, partner] = await server.createMembers(2)
-    const callId = await completeCall(server.url, [leaver, partner])
+    const [deletedMember, partner] = await server.createMembers(2)
+    const callId = await completeCall(server.url, [deletedMember, partner])
     await Promise.allSettled([
-      deleteAccount(leaver),
+      deleteAccount(deletedMember),
       partner.api.createConnectionRequest({ body: { callId } }),
     ])
   }

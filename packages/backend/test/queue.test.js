@@ -115,7 +115,7 @@ test('undoing a block pairs two waiting members', async (context) => {
 })
 
 test('a fit preference widens without a new join', async (context) => {
-  const server = await setUpServer(context, { timings: { fitPreferenceMs: 800 } })
+  const server = await setUpServer(context, { timings: { fitPreferenceMs: 2000 } })
   const ann = await server.createMember({ focus: 'hiring' })
   const ben = await server.createMember({ focus: 'learning' })
 

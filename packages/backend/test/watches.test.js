@@ -52,13 +52,11 @@ test('an alert waits for the alert delay', async (context) => {
 })
 
 test('blocked and just-met watchers are not alerted', async (context) => {
-  const { server, searcher, watchers, waitForAlertedIds } = await setUpWatchers(context, 3)
-  const [blocker, justMet, eligible] = watchers
-  await eligible.api.stopWatch()
+  const { server, searcher, waitForAlertedIds } = await setUpWatchers(context, 0)
+  const [blocker, justMet, eligible] = await server.createMembers(3)
   await meetAndBlock(blocker, searcher)
   await completeCall(server.url, [searcher, justMet])
-  await server.queryRows('DELETE FROM alerts')
-  for (const watcher of [justMet, eligible]) await watcher.api.startWatch({ body: {} })
+  for (const watcher of [blocker, justMet, eligible]) await watcher.api.startWatch({ body: {} })
 
   await searcher.sendEvent('queue:join')
 

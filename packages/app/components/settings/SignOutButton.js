@@ -1,16 +1,21 @@
+import { useMutation } from '@tanstack/react-query'
 import { useDispatch, useSelector } from 'react-redux'
 
 import { ConfirmButton } from '@/components/ui'
-import { useApiMutation } from '@/lib/api/hooks'
 import { formatCount } from '@/lib/format'
 import { selectOutbox } from '@/lib/outbox/slice'
+import { useRuntime } from '@/lib/runtime-context'
 import { signedOut } from '@/lib/session/slice'
 
-/** Signing out needs the server, because it revokes the token. */
 export function SignOutButton({ variant = 'secondary' }) {
   const dispatch = useDispatch()
   const unsentCount = useSelector(selectOutbox).length
-  const signOut = useApiMutation('signOut', { onSuccess: () => dispatch(signedOut()) })
+  const { api } = useRuntime()
+  // Offline, the token cannot be revoked, but the device still erases its only copy.
+  const signOut = useMutation({
+    mutationFn: () => api.signOut(),
+    onSettled: () => dispatch(signedOut()),
+  })
   const confirmation = {
     title: 'Sign out?',
     message:

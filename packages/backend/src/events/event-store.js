@@ -74,7 +74,7 @@ export async function countAttendees(client, eventId) {
   return count
 }
 
-/** Frees the place of one attendee who is neither connected nor in a call, if there is one. */
+/** Removes one attendee who is neither connected nor in a call, if there is one. */
 export function evictDisconnectedAttendee(client, eventId) {
   return client.queryRow(
     `UPDATE activities SET event_id = NULL WHERE user_id = (
