@@ -31,9 +31,10 @@
       .in-call #local-video {
         right: 20px;
         bottom: var(--preview-bottom-offset);
-        width: min(24vw, 15vh, 160px);
+        width: min(24vw, 11vh, 160px);
         height: auto;
         aspect-ratio: 3 / 4;
+        border: 2px solid __background__;
         border-radius: 16px;
       }
       /* A phone's portrait picture would lose the face if it had to cover a wide window. */
