@@ -134,6 +134,34 @@ test('a fit preference gives way before the other entry expires', async (context
   assert.equal(await takePartnerId(ann), ben.id)
 })
 
+test('a member who is waiting for a fit is paired as soon as one joins', async (context) => {
+  const server = await setUpServer(context)
+  const ann = await server.createMember({ focus: 'hiring' })
+  const ben = await server.createMember({ focus: 'job_seeking' })
+  assert.deepEqual(await joinInOrder([ann, ben], { preferFit: true }), ['waiting', 'matched'])
+})
+
+test('a non-fit who joins in the last five seconds of a preference is paired', async (context) => {
+  const server = await setUpServer(context, { timings: { searchTimeoutMs: 5000 } })
+  const ann = await server.createMember({ focus: 'hiring' })
+  const ben = await server.createMember({ focus: 'learning' })
+  assert.deepEqual(await joinInOrder([ann, ben], { preferFit: true }), ['waiting', 'matched'])
+})
+
+test("an expiring entry overrides a younger entry's preference", async (context) => {
+  const server = await setUpServer(context)
+  const ann = await server.createMember()
+  const ben = await server.createMember({ focus: 'learning' })
+  await joinInOrder([ann, ben], { preferFit: true })
+
+  await server.queryRows(
+    "UPDATE queue_entries SET expires_at = now() + '5 s', due_at = now() WHERE user_id = $1",
+    [ann.id],
+  )
+
+  assert.equal(await takePartnerId(ann), ben.id)
+})
+
 test('a fit preference is ignored without a focus', async (context) => {
   const server = await setUpServer(context)
   const pair = await server.createMembers(2)

@@ -1,23 +1,40 @@
 // SQL for one pairing pass. Times cross this boundary as epoch milliseconds.
+import { FOCUS_VALUES, getFittingFocuses } from '@demitasse/core'
+
+import { NEXT_DEADLINE_SQL } from './store.js'
+
+const FITTING_FOCUSES_JSON = JSON.stringify(
+  Object.fromEntries(FOCUS_VALUES.map((focus) => [focus, getFittingFocuses(focus)])),
+)
+
 const buildMillisecondsSql = (column) => `round(date_part('epoch', ${column}) * 1000)`
 
 const IS_WAITING_IN_POOL = "state = 'waiting' AND get_pool_id(chapter_id) = get_pool_id($1)"
+const IS_DUE = 'due_at <= statement_timestamp()'
 
-/** The pool's waiting entries, oldest first, without the paused ones that are not due. */
-export async function selectWaitingEntries(transaction, chapterId) {
-  const entries = await transaction.queryRows(
-    `SELECT id, user_id AS "userId", focus, array_to_string(languages, ',') AS languages,
+/**
+ * The pool's waiting entries, oldest first. It leaves out those that the pass cannot pair: paused
+ * ones, and, while no entry is due, ones that require a fit that none of `joinUserIds` offers.
+ */
+export function selectWaitingEntries(transaction, chapterId, { joinUserIds, fitOverrideMs }) {
+  return transaction.queryRows(
+    `SELECT id, user_id AS "userId", focus, to_json(languages) AS languages,
        ${buildMillisecondsSql('expires_at')} AS "expiresAt",
        ${buildMillisecondsSql('prefer_fit_until')} AS "preferFitUntil",
-       due_at > statement_timestamp() AS "isUnchanged"
+       NOT ${IS_DUE} AS "isUnchanged"
      FROM queue_entries
-     WHERE ${IS_WAITING_IN_POOL} AND (NOT is_paused OR due_at <= statement_timestamp())
+     WHERE ${IS_WAITING_IN_POOL} AND (NOT is_paused OR ${IS_DUE}) AND (
+       prefer_fit_until IS NULL OR prefer_fit_until <= statement_timestamp()
+       OR expires_at <= statement_timestamp() + $3 * interval '1 millisecond'
+       OR focus IN (
+         SELECT jsonb_array_elements_text('${FITTING_FOCUSES_JSON}'::jsonb -> focus)
+         FROM profiles WHERE user_id = ANY($2)
+       )
+       OR (${NEXT_DEADLINE_SQL}) <= statement_timestamp()
+     )
      ORDER BY enqueued_at, id`,
-    [chapterId],
+    [chapterId, joinUserIds, fitOverrideMs],
   )
-  // Splitting a string costs far less per row than the driver's array parser.
-  for (const entry of entries) entry.languages = entry.languages ? entry.languages.split(',') : []
-  return entries
 }
 
 /** Prohibited partners of `joinUserIds` and of the members whose entries are due. */
@@ -28,7 +45,7 @@ export function selectProhibitions(transaction, chapterId, joinUserIds) {
        SELECT unnest($2::uuid[]) AS user_id
        UNION ALL
        SELECT user_id FROM queue_entries
-       WHERE ${IS_WAITING_IN_POOL} AND due_at <= statement_timestamp()
+       WHERE ${IS_WAITING_IN_POOL} AND ${IS_DUE}
      ) AS changed
      CROSS JOIN LATERAL (
        SELECT json_agg(other_id) AS ids FROM prohibited_pairs WHERE user_id = changed.user_id

@@ -113,7 +113,7 @@ export function createPassRunner({ database, realtime, timings }, { calls }) {
       const [now, joinMembers, storedEntries, prohibitions] = await Promise.all([
         lockPool(transaction, chapterId),
         store.selectMembers(transaction, chapterId, joinUserIds),
-        store.selectWaitingEntries(transaction, chapterId),
+        store.selectWaitingEntries(transaction, chapterId, { joinUserIds, fitOverrideMs }),
         store.selectProhibitions(transaction, chapterId, joinUserIds),
       ])
       const pass = {
