@@ -54,6 +54,7 @@ export default [
       },
     },
     rules: {
+      curly: ['error', 'multi-line'],
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
       'prefer-const': 'error',

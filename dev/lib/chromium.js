@@ -23,8 +23,9 @@ export function getChromiumOptions({ frameRate = 30 } = {}) {
   const executablePath =
     process.env.CHROMIUM_PATH ||
     EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean)
-  if (!executablePath)
+  if (!executablePath) {
     throw new SetupError('Chromium is not on the PATH. Set CHROMIUM_PATH to its executable.')
+  }
   return {
     executablePath,
     args: [

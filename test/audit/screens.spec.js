@@ -16,6 +16,7 @@ import {
   pressButton,
   startSearch,
   submitBirthDate,
+  submitSignIn,
 } from '../e2e/support/actions.js'
 import { expect, test } from '../e2e/support/fixtures.js'
 import { openWithNetworkSwitch } from '../e2e/support/network.js'
@@ -212,4 +213,25 @@ test('loading, offline, error and no-credit states', async ({ server, openApp })
   await goOffline()
   await heldRoutes[0].abort()
   await auditWhenShown(page, 'offline-error', 'This did not load')
+})
+
+test('invite, refusal and alert states', async ({ server, openApp, openNewMember }) => {
+  const owner = await server.createMember()
+  const { inviteCode } = await createChapter([owner])
+  const guestPage = await openApp(undefined, { path: `/join/${inviteCode}` })
+  await auditWhenShown(guestPage, 'welcome-invite', 'You have a chapter invite')
+  await submitSignIn(guestPage, server, 'teen@example.com')
+  await submitBirthDate(guestPage, { year: new Date().getFullYear() - 15 })
+  await auditWhenShown(guestPage, 'underage', 'You cannot join yet')
+
+  const { page, api } = await openNewMember({}, { path: `/join/${inviteCode}` })
+  await auditWhenShown(page, 'chapter-pending', 'Your request is pending')
+  await pressButton(page, 'Back')
+  await api.startWatch({ body: {} })
+  await owner.sendEvent('queue:join')
+  await auditWhenShown(page, 'home-alert', 'Meet now')
+  await pressButton(page, 'Dismiss')
+  await openTab(page, 'Settings')
+  await pressButton(page, 'Sign out')
+  await auditWhenShown(page, 'sign-out', 'Yes, sign out')
 })

@@ -10,8 +10,9 @@ export async function createTestDatabase({ shouldMigrate = true } = {}) {
   const name = `demitasse_test_${randomBytes(6).toString('hex')}`
   const url = getDatabaseUrl(name)
   await createDatabaseIfMissing(name)
-  if (shouldMigrate)
+  if (shouldMigrate) {
     await migrateDatabase({ databaseUrl: url, logger: createLogger({ level: 'error' }) })
+  }
 
   const client = new pg.Client({ connectionString: url, pipeline: true })
   await client.connect()

@@ -25,8 +25,9 @@ export async function runRandomClient({ member, serverUrls, chapterId, random, e
     })
     client.socket.on('queue:matched', (newMatch) => {
       match = newMatch
-      if (random() > NO_SHOW_PROBABILITY)
+      if (random() > NO_SHOW_PROBABILITY) {
         reportMediaConnected(pickItem(serverUrls), match.roomUrl).catch(recordError)
+      }
     })
   }
 

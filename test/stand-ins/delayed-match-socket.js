@@ -25,8 +25,9 @@ export function createDelayedMatchSocket({ responses, match }) {
     async emitWithAck(name, payload) {
       CLIENT_EVENTS[name].payload.parse(payload)
       socket.sentEventNames.push(name)
-      if (name === 'queue:join' && match)
+      if (name === 'queue:join' && match) {
         setTimeout(() => socket.receiveEvent('queue:matched', match), MATCH_DELAY_MS)
+      }
       return CLIENT_EVENTS[name].response.parse(responses[name] ?? {})
     },
   })

@@ -21,8 +21,9 @@ export function createInMemoryServer(responses) {
     requests.push({ name, body: route.body && parseInput(route.body, JSON.parse(data)) })
 
     const response = responses[name] ?? []
-    if (response instanceof ApiError)
+    if (response instanceof ApiError) {
       throw Object.assign(new Error(response.code), { response: { data: response.toResponse() } })
+    }
     const body = Array.isArray(response) ? { items: response, nextCursor: null } : response
     return { status: 200, data: route.response.parse(body) }
   }

@@ -99,8 +99,9 @@ test('Directory search', async (context) => {
     },
     { displayName: '李明', role: 'snake_case fan', company: 'Acme', focus: 'job_seeking' },
   ]
-  for (const profile of profiles)
+  for (const profile of profiles) {
     await createConnection(server.url, [viewer, await server.createMember(profile)])
+  }
 
   const expectedNamesByQuery = {
     ' JOSE soren ': ['José Søren'],

@@ -46,8 +46,9 @@ for (const memberCount of [40, 41]) {
     const partnerLists = members.map(listPartnerIds)
 
     await context.test('repeats no pair', () => {
-      for (const partnerIds of partnerLists)
+      for (const partnerIds of partnerLists) {
         assert.equal(new Set(partnerIds).size, partnerIds.length)
+      }
     })
     await context.test('seats 40 attendees in every round', async () => {
       assert.equal(await countRows(server, "calls WHERE state = 'ended'"), 200)

@@ -16,7 +16,8 @@ test('logs hold no token, code, ticket or message text, even after a database er
 
   assert.match(logText, /violates check constraint/)
   const ticket = new URL((await matchPromise).roomUrl).hash.slice(1)
-  for (const secret of [ann.token, ticket, ann.email, 'Confidential'])
+  for (const secret of [ann.token, ticket, ann.email, 'Confidential']) {
     assert.ok(!logText.includes(secret), secret)
+  }
   assert.doesNotMatch(logText, new RegExp(`(?<!"pid":)\\b${server.readCode(ann.email)}\\b`))
 })

@@ -71,8 +71,9 @@ test('a push token belongs to the member who registered it last', async (context
   const server = await setUpServer(context)
   const [ann, ben] = await server.createMembers(2)
 
-  for (const member of [ann, ben])
+  for (const member of [ann, ben]) {
     await member.api.updateDevice({ body: { platform: 'android', pushToken: 'token' } })
+  }
 
   assert.equal(
     await countRows(server, `devices WHERE push_token = 'token' AND user_id = '${ben.id}'`),

@@ -22,8 +22,9 @@ test('expired codes, sessions and old queue entries are deleted; current ones st
   await server.restart()
   await waitUntil(async () => (await countRows(server, 'queue_entries')) < 2)
 
-  for (const table of ['sign_in_codes', 'sessions', 'queue_entries'])
+  for (const table of ['sign_in_codes', 'sessions', 'queue_entries']) {
     assert.equal(await countRows(server, table), 1)
+  }
 })
 
 test('an address hash outlives 30 days only while a suspension or block stands', async (context) => {
@@ -31,8 +32,9 @@ test('an address hash outlives 30 days only while a suspension or block stands',
   const [blocker, blocked, suspended, ordinary] = await server.createMembers(4)
   await meetAndBlock(blocker, blocked)
   await suspendMember(server, suspended)
-  for (const member of [blocked, suspended, ordinary])
+  for (const member of [blocked, suspended, ordinary]) {
     await member.api.deleteAccount({ body: { confirm: 'DELETE' } })
+  }
   await server.queryRows("UPDATE deleted_accounts SET deleted_at = now() - interval '31 days'")
 
   await server.restart()

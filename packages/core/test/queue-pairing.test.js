@@ -39,8 +39,9 @@ function isEligible(first, second, { isProhibited }) {
   if (first === second || isProhibited(first.userId, second.userId)) return false
   const both = [first, second]
   if (both.some((entry) => entry.expiresAt - now <= fitOverrideMs)) return true
-  if (both.every((entry) => entry.preferFitUntil === null || entry.preferFitUntil <= now))
+  if (both.every((entry) => entry.preferFitUntil === null || entry.preferFitUntil <= now)) {
     return true
+  }
   const canTalk =
     both.some((entry) => entry.languages.length === 0) ||
     first.languages.some((code) => second.languages.includes(code))
@@ -83,8 +84,9 @@ test('nobody is paired twice', () => {
 test('no eligible pair is left waiting', () => {
   checkProperty((pairs, pool) => {
     const unpairedEntries = listUnpaired(pool.entries, pairs)
-    for (const entry of unpairedEntries)
+    for (const entry of unpairedEntries) {
       assert.ok(!unpairedEntries.some((other) => isEligible(entry, other, pool)))
+    }
   })
 })
 

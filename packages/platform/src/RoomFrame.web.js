@@ -13,8 +13,9 @@ export function RoomFrame({ origin, controls, onStatus }) {
 
   useEffect(() => {
     function handleMessage(event) {
-      if (event.origin === origin && event.source === iframeRef.current?.contentWindow)
+      if (event.origin === origin && event.source === iframeRef.current?.contentWindow) {
         receiveText(event.data)
+      }
     }
     window.addEventListener('message', handleMessage)
     return () => window.removeEventListener('message', handleMessage)

@@ -34,8 +34,9 @@ export function createLocalMedia({ onChange }) {
       tracks[track.kind] = null
       handleFailure('busy')
     })
-    if (track.kind === 'audio')
+    if (track.kind === 'audio') {
       detectSound(track, () => updateStatus({ isMicrophoneDetected: true }))
+    }
   }
 
   async function openMissingTracks() {

@@ -44,8 +44,9 @@ export const test = baseTest.extend({
       pages.push(page)
       page.on('pageerror', (error) => errors.push(error.stack))
       page.on('console', (message) => {
-        if (message.type() === 'error' && !NETWORK_ERROR_PATTERN.test(message.text()))
+        if (message.type() === 'error' && !NETWORK_ERROR_PATTERN.test(message.text())) {
           errors.push(message.text())
+        }
       })
       await preparePage?.(page)
       await page.goto(`/app${path}`)

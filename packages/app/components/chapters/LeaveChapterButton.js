@@ -4,8 +4,9 @@ import { goToTab } from '@/lib/navigation'
 
 function describeConsequence({ membership, memberIds }) {
   if (membership !== 'owner') return 'You will need an invite and approval to come back.'
-  if (memberIds.length === 1)
+  if (memberIds.length === 1) {
     return 'You are its only member, so the chapter and its events are deleted.'
+  }
   return 'The longest-standing member becomes its owner.'
 }
 

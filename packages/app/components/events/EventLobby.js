@@ -21,8 +21,9 @@ const SEAT_MESSAGES = {
 function describeWait({ event, call, isOffline }) {
   if (isOffline) return 'Reconnecting… You rejoin the rounds when you are back.'
   if (event.round === 0) return 'You are in. Stay on this screen and we will pair you.'
-  if (call?.state === 'failed' && call.round === event.round)
+  if (call?.state === 'failed' && call.round === event.round) {
     return `${describeFailedCall(call)} this round.`
+  }
   if (event.seat) return SEAT_MESSAGES[event.seat]
   return event.round < event.rounds
     ? 'This round is under way. You join the next one.'

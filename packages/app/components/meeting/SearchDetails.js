@@ -18,16 +18,18 @@ const DEFAULT_TIP = 'Have one sentence ready on what you are working on.'
 
 /** Returns `[title, explanation]`. `fitSeconds` is null when the search has no fit preference. */
 function describeSearch({ isOffline, fitSeconds, focus, chapterId }) {
-  if (isOffline)
+  if (isOffline) {
     return ['Reconnecting…', 'You keep your place. Matching resumes when you are back.']
+  }
   if (fitSeconds > 0 && focus) {
     return [
       'Looking for a good fit',
       `Someone here for ${formatFittingFocuses(focus)}.\nIn ${fitSeconds} s we widen the search to anyone.`,
     ]
   }
-  if (fitSeconds !== null)
+  if (fitSeconds !== null) {
     return ['Now looking for anyone', 'No good fit was free, so we widened the search.']
+  }
   return [
     chapterId ? 'Looking in your chapter' : 'Looking for someone to meet',
     'We search for up to two minutes.\nA match depends on who is here.',

@@ -20,8 +20,9 @@ export function NotificationBanner() {
 
   useServerEvent('notification:new', (received) => {
     const isOnItsScreen = getNotificationPath(received) === pathname
-    if (!received.read && !isOnItsScreen && isPushEnabled(notificationPrefs, received.type))
+    if (!received.read && !isOnItsScreen && isPushEnabled(notificationPrefs, received.type)) {
       setNotification(received)
+    }
   })
   useEffect(() => {
     if (!notification) return undefined

@@ -18,8 +18,9 @@ export function getPagingProps(query) {
   return {
     onEndReachedThreshold: 1,
     onEndReached() {
-      if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError)
+      if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
         query.fetchNextPage()
+      }
     },
     ListFooterComponent: <NextPageControl query={query} />,
   }

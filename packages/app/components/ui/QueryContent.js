@@ -11,8 +11,9 @@ export function Spinner() {
 }
 
 function LoadFailure({ error, onRetry }) {
-  if (isRefusal(error))
+  if (isRefusal(error)) {
     return <StateMessage icon="slash" title="Not available" message={error.message} />
+  }
   return (
     <StateMessage icon="cloud-off" title="This did not load" message={error.message}>
       <Button

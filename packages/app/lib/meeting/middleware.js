@@ -55,8 +55,9 @@ export function createMeetingMiddleware(services) {
       scheduleDeadline(previousState, state)
       if (requiresSync(action, previousState.meeting, state.meeting)) synchronizeMeeting()
       if (meetingActions.startRequested.match(action)) requestPermission(store)
-      if (meetingActions.previewStarted.match(action))
+      if (meetingActions.previewStarted.match(action)) {
         joinMeeting(store, { ...services, synchronizeMeeting })
+      }
       return result
     }
   }

@@ -41,8 +41,9 @@ export function renderApp({
   axios.defaults.adapter = server.handleRequest
   io.mockReturnValue(socket)
   SecureStore.getItem.mockReturnValue(JSON.stringify(session))
-  for (const requestPermission of Object.values(Camera))
+  for (const requestPermission of Object.values(Camera)) {
     requestPermission.mockResolvedValue({ granted: isMediaGranted })
+  }
 
   function Wrapper({ children }) {
     return (

@@ -26,8 +26,9 @@ export function createAuthenticator(database) {
 
     const isSignUpSession = session.userId === null
     if (isSignUpSession !== (access === 'signup')) throw new ApiError('unauthenticated')
-    if (session.status === 'suspended' && access === 'member')
+    if (session.status === 'suspended' && access === 'member') {
       throw new ApiError('account_suspended')
+    }
     return session
   }
 }

@@ -18,8 +18,9 @@ export function createJoinRequestService({ database, realtime }, { notifications
 
       const chapterId = invitingChapter.id
       const { membership, ownerId } = await selectChapter(transaction, { chapterId, userId })
-      if (membership)
+      if (membership) {
         return { chapterId, userId, state: membership === 'pending' ? 'pending' : 'approved' }
+      }
 
       const { isSeparated } = await selectRelationship(transaction, ownerId, userId)
       if (!isSeparated) {

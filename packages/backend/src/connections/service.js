@@ -43,8 +43,9 @@ export function createConnectionService({ database, realtime }, { notifications 
         userId,
         partnerId,
       })
-      if (existingRequest?.toUser === userId)
+      if (existingRequest?.toUser === userId) {
         return saveAnswer(transaction, existingRequest, 'accepted')
+      }
       if (existingRequest?.callId === callId) throw new ApiError('already_requested')
 
       // The new request supersedes an unanswered one from an earlier call.

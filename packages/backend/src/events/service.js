@@ -24,8 +24,9 @@ export function lockEvent(transaction, eventId) {
 function validateStartTime(startsAt) {
   const leadTimeMs = startsAt - Date.now()
   if (leadTimeMs < 0) throw new ApiError('invalid_start_time')
-  if (leadTimeMs > MAX_LEAD_TIME_MS)
+  if (leadTimeMs > MAX_LEAD_TIME_MS) {
     throw new ApiError('invalid_start_time', 'Pick a time within the next year.')
+  }
 }
 
 export function createEventService(
@@ -89,8 +90,9 @@ export function createEventService(
       if (state === 'finished' || state === 'cancelled') throw new ApiError('event_closed')
 
       await claimActivity(transaction, { realtime, socketClient })
-      if (!(await attendEvent(transaction, socketClient, eventId)))
+      if (!(await attendEvent(transaction, socketClient, eventId))) {
         throw new ApiError('already_busy')
+      }
       const isOverCapacity =
         (await store.countAttendees(transaction, eventId)) > LIMITS.eventAttendees
       if (isOverCapacity && !(await store.evictDisconnectedAttendee(transaction, eventId))) {

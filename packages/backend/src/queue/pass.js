@@ -55,9 +55,9 @@ export function createPassRunner({ database, realtime, timings }, { calls }) {
       .map((entry) => entry.userId)
       .filter((userId) => !pass.cardsByUserId.has(userId))
     for (const member of await store.selectMembers(pass.transaction, pass.chapterId, userIds)) {
-      if (member.isConnected && !getRefusalCode(member))
+      if (member.isConnected && !getRefusalCode(member)) {
         pass.cardsByUserId.set(member.userId, member.card)
-      else pass.unavailableUserIds.add(member.userId)
+      } else pass.unavailableUserIds.add(member.userId)
     }
   }
 

@@ -19,8 +19,9 @@ export function createDelivery(io) {
     if (!socketIds) return false
     for (const socketId of socketIds) {
       const socket = namespace.sockets.get(socketId)
-      if (socket && socketId !== message.exceptSocketId)
+      if (socket && socketId !== message.exceptSocketId) {
         enqueueSend(() => sendToSocket(socket, message))
+      }
     }
     return true
   }
