@@ -1,5 +1,6 @@
 // The development entry point: database, demo data, server, mail inbox and Metro.
 import { spawn } from 'node:child_process'
+import { setTimeout as sleep } from 'node:timers/promises'
 import { fileURLToPath } from 'node:url'
 
 import { createLogger, startServer } from '@demitasse/backend'
@@ -73,6 +74,10 @@ function startMetro() {
   })
 }
 
+async function waitForMetro() {
+  while (!(await fetch(`${WEB_URL}/status`).catch(() => null))) await sleep(250)
+}
+
 const server = await startBackend().catch(exitOnSetupError)
 const metro = startMetro()
 
@@ -82,8 +87,9 @@ metro.on('exit', async (exitCode) => {
   process.exit(exitCode ?? 0)
 })
 
+await waitForMetro()
 console.log(`
-Demitasse is starting. The first page load builds the app, which can take a minute.
+Demitasse is running. The first page load builds the app, which can take a minute.
 
   App          ${WEB_URL}
   Mail inbox   ${INBOX_URL} (codes also appear here)

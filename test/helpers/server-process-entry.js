@@ -1,5 +1,6 @@
 // Runs a test server as a child process. Mail, readiness and memory use travel over IPC.
 import { createLogger, startServer } from '@demitasse/backend'
+import closeWithGrace from 'close-with-grace'
 
 import { buildServerDependencies } from './server-dependencies.js'
 import { announceReady } from './child-process.js'
@@ -11,5 +12,6 @@ const server = await startServer({
   mailer: { sendMail: (mail) => new Promise((resolve) => process.send({ mail }, resolve)) },
 })
 
-process.once('SIGTERM', () => server.close().then(() => process.exit()))
+// As in production, a shutdown that takes over 10 seconds exits with code 1.
+closeWithGrace(async () => server.close())
 announceReady()
