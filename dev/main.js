@@ -65,7 +65,7 @@ function startMetro() {
     stdio: ['ignore', 'inherit', 'inherit'],
     env: {
       ...process.env,
-      API_URL,
+      EXPO_PUBLIC_API_URL: API_URL,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_NO_METRO_LAZY: '1',
