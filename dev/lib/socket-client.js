@@ -45,8 +45,10 @@ export async function connectSocket(url, options) {
       reject(data ? new ApiError(data.error.code, data.error.message) : new Error(message))
     }
     socket.once('connect_error', handleRefusal)
-    // A transport that closes during the handshake emits no `connect_error`.
-    socket.io.once('close', (reason) => reject(new Error(`Socket closed: ${reason}`)))
+    // A transport lost during the handshake emits no `connect_error`. A refusal is a forced close.
+    socket.io.once('close', (reason) => {
+      if (reason !== 'forced close') reject(new Error(`Socket closed: ${reason}`))
+    })
     socket.once('connect', () => resolve(socket.off('connect_error', handleRefusal)))
   })
   return { socket, sendEvent, takeEvent, listEvents }
