@@ -64,3 +64,7 @@ export async function meetAndBlock(owner, target) {
   await createChapter([owner, target])
   await owner.api.blockMember({ params: target })
 }
+
+export function reportMember(reporter, reported, callId) {
+  return reporter.api.createReport({ body: { reportedId: reported.id, callId, reason: 'spam' } })
+}

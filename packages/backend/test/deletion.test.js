@@ -7,6 +7,7 @@ import {
   createChapter,
   createConnection,
   meetAndBlock,
+  reportMember,
   scheduleEvent,
   sendMessage,
   startLiveCall,
@@ -21,8 +22,6 @@ import { countRows, suspendMember } from '../../../test/helpers/queries.js'
 import { setUpServer } from '../../../test/helpers/set-up-server.js'
 
 const deleteAccount = (member) => member.api.deleteAccount({ body: { confirm: 'DELETE' } })
-const reportMember = (reporter, reported) =>
-  reporter.api.createReport({ body: { reportedId: reported.id, reason: 'spam' } })
 
 async function dumpAllTables(server) {
   const tables = await server.queryRows(

@@ -4,13 +4,12 @@ import { test } from 'node:test'
 import {
   completeCall,
   createConnection,
+  reportMember,
   sendMessage,
   startLiveCall,
 } from '../../../dev/lib/member-flows.js'
 import { setUpServer } from '../../../test/helpers/set-up-server.js'
 
-const reportMember = (reporter, reported, callId) =>
-  reporter.api.createReport({ body: { reportedId: reported.id, callId, reason: 'harassment' } })
 const blockMember = (owner, target) => owner.api.blockMember({ params: target })
 
 async function setUpPair(context) {

@@ -1,11 +1,7 @@
 // A call's transitions after it is opened: pending -> live -> ended, or pending -> failed.
-import { dismissOutcome, finishActivities, selectActivity } from '../activities/index.js'
+import { dismissOutcome, finishWithOutcomes, selectActivity } from '../activities/index.js'
 import { requireFound } from '../errors.js'
-import {
-  createSeatCloseMessage,
-  createSocketMessage,
-  createUserMessage,
-} from '../realtime/index.js'
+import { createSeatCloseMessage, createUserMessage } from '../realtime/index.js'
 import { repeatUntilDrained } from '../sweep.js'
 import { getSeats } from './seats.js'
 import * as store from './store.js'
@@ -29,11 +25,7 @@ export function createCallLifecycle({ database, realtime, timings }, { notificat
         outcomesByUserId.set(userId, { callId, state: call.state, isPartnerAbsent })
       }
     }
-    const sockets = await finishActivities(transaction, [...outcomesByUserId.keys()])
-    const messages = sockets.map(({ userId, socketId }) =>
-      createSocketMessage(socketId, 'call:ended', outcomesByUserId.get(userId)),
-    )
-    realtime.publishOnCommit(transaction, messages)
+    await finishWithOutcomes(transaction, { realtime, event: 'call:ended', outcomesByUserId })
   }
 
   async function closeCall(transaction, callId, leavingUserId) {

@@ -1,7 +1,7 @@
 // SQL for one pairing pass. Times cross this boundary as epoch milliseconds.
 import { FOCUS_VALUES, getFittingFocuses } from '@demitasse/core'
 
-import { NEXT_DEADLINE_SQL } from './store.js'
+import { IS_WAITING_IN_POOL, NEXT_DEADLINE_SQL } from './store.js'
 
 const FITTING_FOCUSES_JSON = JSON.stringify(
   Object.fromEntries(FOCUS_VALUES.map((focus) => [focus, getFittingFocuses(focus)])),
@@ -9,7 +9,6 @@ const FITTING_FOCUSES_JSON = JSON.stringify(
 
 const buildMillisecondsSql = (column) => `round(date_part('epoch', ${column}) * 1000)`
 
-const IS_WAITING_IN_POOL = "state = 'waiting' AND get_pool_id(chapter_id) = get_pool_id($1)"
 const IS_DUE = 'due_at <= statement_timestamp()'
 
 /**

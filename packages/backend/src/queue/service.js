@@ -1,8 +1,13 @@
 // Joining, cancelling and resuming a search.
 import { ApiError } from '@demitasse/protocol'
 
-import { claimActivity, dismissOutcome, finishActivities } from '../activities/index.js'
-import { createSocketMessage, createUserMessage } from '../realtime/index.js'
+import {
+  claimActivity,
+  dismissOutcome,
+  finishActivities,
+  finishWithOutcomes,
+} from '../activities/index.js'
+import { createUserMessage } from '../realtime/index.js'
 import { repeatUntilDrained } from '../sweep.js'
 import { createPassRunner } from './pass.js'
 import { createPassScheduler } from './pass-scheduler.js'
@@ -73,12 +78,8 @@ export function createQueueService(context, { calls }) {
         lockPool(transaction, chapterId),
         store.expireDueEntries(transaction, chapterId),
       ])
-      const entryIdsByUserId = new Map(entries.map(({ id, userId }) => [userId, id]))
-      const sockets = await finishActivities(transaction, [...entryIdsByUserId.keys()])
-      const messages = sockets.map(({ userId, socketId }) =>
-        createSocketMessage(socketId, 'queue:expired', { entryId: entryIdsByUserId.get(userId) }),
-      )
-      realtime.publishOnCommit(transaction, messages)
+      const outcomesByUserId = new Map(entries.map(({ id, userId }) => [userId, { entryId: id }]))
+      await finishWithOutcomes(transaction, { realtime, event: 'queue:expired', outcomesByUserId })
       return entries.length
     })
   }

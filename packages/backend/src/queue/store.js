@@ -3,6 +3,9 @@ import { DEADLINE_BATCH_SIZE } from '../sweep.js'
 
 export const NEXT_DEADLINE_SQL = "SELECT min(due_at) FROM queue_entries WHERE state = 'waiting'"
 
+/** A condition on `queue_entries`; `$1` is the chapter id or null. */
+export const IS_WAITING_IN_POOL = "state = 'waiting' AND get_pool_id(chapter_id) = get_pool_id($1)"
+
 /** The `queueEntryRecord` fields of `queue_entries`. */
 export const ENTRY_COLUMNS = `queue_entries.user_id AS "userId", chapter_id AS "chapterId", state,
   enqueued_at AS "enqueuedAt", expires_at AS "expiresAt", prefer_fit_until AS "preferFitUntil"`
@@ -44,8 +47,7 @@ export function expireDueEntries(transaction, chapterId) {
     `UPDATE queue_entries SET state = 'expired', closed_at = clock_timestamp(), due_at = NULL
      WHERE id = ANY(ARRAY(
        SELECT id FROM queue_entries
-       WHERE state = 'waiting' AND get_pool_id(chapter_id) = get_pool_id($1)
-         AND due_at <= now() AND expires_at <= now()
+       WHERE ${IS_WAITING_IN_POOL} AND due_at <= now() AND expires_at <= now()
        LIMIT ${DEADLINE_BATCH_SIZE}
      ))
      RETURNING id, user_id AS "userId"`,
