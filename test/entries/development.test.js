@@ -2,23 +2,23 @@ import assert from 'node:assert/strict'
 import { spawnSync } from 'node:child_process'
 import { test } from 'node:test'
 
-import { findFreePort } from '../helpers/ports.js'
+import { reservePort } from '../helpers/ports.js'
 import { countRows } from '../helpers/queries.js'
 import { createTestDatabase } from '../helpers/test-database.js'
 
 async function runDevelopmentEntry(databaseUrl) {
   const env = {
     DATABASE_URL: databaseUrl,
-    DEV_API_PORT: await findFreePort(),
-    DEV_WEB_PORT: await findFreePort(),
-    DEV_INBOX_PORT: await findFreePort(),
+    DEV_API_PORT: await reservePort(),
+    DEV_WEB_PORT: await reservePort(),
+    DEV_INBOX_PORT: await reservePort(),
   }
   return spawnSync(process.execPath, ['dev/main.js'], { env, encoding: 'utf8', timeout: 60_000 })
 }
 
 test('an unreachable database gets one line that says what to set', async () => {
   const { status, stderr } = await runDevelopmentEntry(
-    `postgres://user@127.0.0.1:${await findFreePort()}/demitasse`,
+    `postgres://user@127.0.0.1:${await reservePort()}/demitasse`,
   )
   assert.equal(status, 1)
   assert.match(stderr, /^Cannot use PostgreSQL .* Set DATABASE_URL.*\n$/)

@@ -16,7 +16,7 @@ import { SMTPServer } from 'smtp-server'
 import { createMemoryMailer } from '../../dev/lib/memory-mailer.js'
 import { stopProcess } from './child-process.js'
 import { createMemberFactory } from './member-factory.js'
-import { findFreePort } from './ports.js'
+import { reservePort } from './ports.js'
 import { startTcpProxy } from './tcp-proxy.js'
 import { createTestDatabase } from './test-database.js'
 import { waitUntil } from './wait-until.js'
@@ -46,9 +46,7 @@ async function startSmtpServer({ credentials, mailer, port }) {
 /** `publicUrl` is the TLS front, and `url` reaches the server directly. */
 export async function startProductionStack(environment) {
   const database = await createTestDatabase({ shouldMigrate: false })
-  const [port, tlsPort, smtpPort, unusedTurnPort] = await Promise.all(
-    [1, 2, 3, 4].map(findFreePort),
-  )
+  const [port, tlsPort, smtpPort, unusedTurnPort] = await Promise.all([1, 2, 3, 4].map(reservePort))
   const { cert, private: key } = await selfsigned.generate(
     [{ name: 'commonName', value: 'localhost' }],
     { algorithm: 'sha256' },

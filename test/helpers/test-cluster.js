@@ -2,14 +2,14 @@
 import { createMemoryMailer } from '../../dev/lib/memory-mailer.js'
 import { forkServer, readMemoryUsage, stopProcess } from './child-process.js'
 import { createMemberFactory } from './member-factory.js'
-import { findFreePort } from './ports.js'
+import { reservePort } from './ports.js'
 import { createTestDatabase } from './test-database.js'
 import { waitUntil } from './wait-until.js'
 
 const ENTRY_URL = new URL('server-process-entry.js', import.meta.url)
 
 export async function startServerProcess(options) {
-  const port = await findFreePort()
+  const port = await reservePort()
   const mailer = createMemoryMailer()
   let child
 

@@ -3,14 +3,14 @@ import { createLogger, startServer } from '@demitasse/backend'
 
 import { createMemoryMailer } from '../../dev/lib/memory-mailer.js'
 import { createMemberFactory } from './member-factory.js'
-import { findFreePort } from './ports.js'
+import { reservePort } from './ports.js'
 import { buildServerDependencies } from './server-dependencies.js'
 
 const ERROR_LEVEL = 50
 
 export async function startTestServer(database, { pushChannel, ...options } = {}) {
   await database.deleteAllRows()
-  const port = await findFreePort()
+  const port = await reservePort()
   const mailer = createMemoryMailer()
   const logLines = []
   const dependencies = {

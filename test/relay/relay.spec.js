@@ -11,7 +11,7 @@ import { startVideoCall } from '../e2e/support/actions.js'
 import { createAppPage } from '../e2e/support/app-page.js'
 import { readRtcStats } from '../e2e/support/page-probes.js'
 import { stopProcess } from '../helpers/child-process.js'
-import { findFreePort } from '../helpers/ports.js'
+import { reservePort } from '../helpers/ports.js'
 import { startProductionStack } from '../helpers/production-stack.js'
 
 // Differs from 127.0.0.1, the address that the browsers connect from.
@@ -20,7 +20,7 @@ const RELAY_ADDRESS = '127.0.0.2'
 const test = baseTest.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured parameter.
   async stack({}, provide) {
-    const port = await findFreePort()
+    const port = await reservePort()
     const secret = randomUUID()
     const flags = [
       '--use-auth-secret',

@@ -5,7 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import { signIn } from '../../../dev/lib/api-client.js'
 import { matchClients, meetAndBlock } from '../../../dev/lib/member-flows.js'
 import { connectSocket } from '../../../dev/lib/socket-client.js'
-import { findFreePort } from '../../../test/helpers/ports.js'
+import { reservePort } from '../../../test/helpers/ports.js'
 import {
   countRows,
   disconnectClient,
@@ -178,7 +178,7 @@ test('a silently dead network is noticed by the heartbeat', async (context) => {
   const server = await setUpServer(context, {
     timings: { pingIntervalMs: 300, pingTimeoutMs: 1500 },
   })
-  const port = await findFreePort()
+  const port = await reservePort()
   const proxy = await startTcpProxy({ port, targetPort: server.port })
   context.after(proxy.close)
   const ann = await connectSocket(`http://127.0.0.1:${port}`, {
