@@ -17,7 +17,7 @@ export const frameStatusMessage = z.object({
   pageId: z.number(),
   capture: z.enum(['idle', 'starting', 'ready', 'denied', 'missing', 'busy']),
   isMicrophoneDetected: z.boolean(),
-  connection: z.enum(['idle', 'connecting', 'connected', 'closed']),
+  isConnected: z.boolean(),
   isPartnerMicrophoneOn: z.boolean(),
   isPartnerCameraOn: z.boolean(),
 })

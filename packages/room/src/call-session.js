@@ -111,14 +111,10 @@ export function createCallSession({ manager, firstConnection, ticket, onChange, 
   })
   scheduleRestart()
 
-  function getConnectionState() {
-    if (isClosed) return 'closed'
-    return wasConnected ? 'connected' : 'connecting'
-  }
-
   return {
     getLink: () => link,
-    getConnectionState,
+    isConnected: () => wasConnected && !isClosed,
+    isClosed: () => isClosed,
     isLive: () => isLive,
     close,
   }

@@ -19,8 +19,7 @@ let controls = {
 }
 
 function updatePage() {
-  const connection = session?.getConnectionState() ?? 'idle'
-  if (connection === 'closed' && isOpenedWithTicket) localMedia.stopCapture()
+  if (session?.isClosed() && isOpenedWithTicket) localMedia.stopCapture()
 
   const { tracks } = localMedia
   if (tracks.audio) tracks.audio.enabled = controls.isMicrophoneOn && !controls.isPaused
@@ -33,7 +32,7 @@ function updatePage() {
   postStatus({
     ...localMedia.status,
     pageId: performance.timeOrigin,
-    connection,
+    isConnected: session?.isConnected() ?? false,
     isPartnerMicrophoneOn: link?.remoteEnabledKinds.audio ?? true,
     isPartnerCameraOn: link?.remoteEnabledKinds.video ?? true,
   })

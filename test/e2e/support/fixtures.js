@@ -42,7 +42,7 @@ export const test = baseTest.extend({
         ...options,
       })
       pages.push(page)
-      page.on('pageerror', (error) => errors.push(error.stack))
+      page.on('pageerror', (error) => errors.push(error.stack || String(error)))
       page.on('console', (message) => {
         if (message.type() === 'error' && !NETWORK_ERROR_PATTERN.test(message.text())) {
           errors.push(message.text())

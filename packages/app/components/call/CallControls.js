@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { View } from 'react-native'
 
 import { Icon, Text, Touchable } from '@/components/ui'
@@ -22,7 +23,12 @@ function ControlButton({ icon, label, appearance = 'normal', onPress }) {
   )
 }
 
-export function CallControls({ devices, onDevicesChange, onReport, onEnd }) {
+export const CallControls = memo(function CallControls({
+  devices,
+  onDevicesChange,
+  onReport,
+  onEnd,
+}) {
   const { isMicrophoneOn, isCameraOn } = devices
   return (
     <View className="flex-row">
@@ -42,4 +48,4 @@ export function CallControls({ devices, onDevicesChange, onReport, onEnd }) {
       <ControlButton icon="phone-off" label="End" appearance="danger" onPress={onEnd} />
     </View>
   )
-}
+})

@@ -14,10 +14,10 @@ import { PartnerHeader } from './PartnerHeader'
 import { Scrim } from './Scrim'
 
 /** Why there is no picture of the partner, or null when there is one. */
-function describeMissingPicture(call, { connection, isPartnerCameraOn }) {
+function describeMissingPicture(call, { isConnected, isPartnerCameraOn }) {
   const name = getFirstName(call.partner.displayName)
   if (call.state === 'pending') return `Connecting you with ${name}…`
-  if (connection !== 'connected') return 'Reconnecting…'
+  if (!isConnected) return 'Reconnecting…'
   return isPartnerCameraOn ? null : `${name}’s camera is off`
 }
 

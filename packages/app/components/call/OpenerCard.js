@@ -1,4 +1,5 @@
 import { canShareLanguage, findSharedValues, getLanguageName, getOpener } from '@demitasse/core'
+import { memo } from 'react'
 import { View } from 'react-native'
 
 import { IconCircle, Text } from '@/components/ui'
@@ -18,7 +19,7 @@ function describeCommonGround(profile, partner) {
   )
 }
 
-export function OpenerCard({ partner }) {
+export const OpenerCard = memo(function OpenerCard({ partner }) {
   const { profile } = useAccount()
   return (
     <View className="flex-row items-center gap-3 rounded-card bg-background/90 p-3">
@@ -33,4 +34,4 @@ export function OpenerCard({ partner }) {
       </View>
     </View>
   )
-}
+})

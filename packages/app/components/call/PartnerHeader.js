@@ -1,4 +1,5 @@
 import { isGoodFit, TIMINGS } from '@demitasse/core'
+import { memo } from 'react'
 import { View } from 'react-native'
 
 import { FocusChip } from '@/components/focus/FocusChip'
@@ -24,7 +25,7 @@ function Countdown({ call }) {
   )
 }
 
-export function PartnerHeader({ call, event }) {
+export const PartnerHeader = memo(function PartnerHeader({ call, event }) {
   const { profile } = useAccount()
   const { partner } = call
   return (
@@ -46,4 +47,4 @@ export function PartnerHeader({ call, event }) {
       </ChipGroup>
     </>
   )
-}
+})

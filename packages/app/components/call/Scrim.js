@@ -1,9 +1,10 @@
 import { COLORS } from '@demitasse/core'
+import { memo } from 'react'
 import { View } from 'react-native'
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
 
 /** A gradient that fills its parent, darkest at `edge`, to keep text readable over video. */
-export function Scrim({ edge }) {
+export const Scrim = memo(function Scrim({ edge }) {
   const gradientId = `scrim-${edge}`
   const [startY, endY] = edge === 'top' ? [0, 1] : [1, 0]
   return (
@@ -20,4 +21,4 @@ export function Scrim({ edge }) {
       </Svg>
     </View>
   )
-}
+})

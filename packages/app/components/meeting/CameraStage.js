@@ -1,5 +1,5 @@
 import { RoomFrame, useKeepAwake } from '@demitasse/platform'
-import { useState } from 'react'
+import { useDeferredValue, useState } from 'react'
 
 import { isCameraPhase } from '@/lib/meeting/selectors'
 import { useRoomStatus } from '@/lib/meeting/use-room-status'
@@ -22,11 +22,13 @@ export function CameraStage({ meeting, reportedCallId, onReport }) {
     startStep,
     isWaiting: isCapturing && !isInCall,
   })
+  // The frame receives `roomUrl` first and joins the room while the Call screen renders.
+  const displayedMeeting = useDeferredValue(meeting)
   useKeepAwake()
 
   return (
     <StageLayout
-      meeting={meeting}
+      meeting={displayedMeeting}
       roomStatus={roomStatus}
       onReport={onReport}
       callProps={{

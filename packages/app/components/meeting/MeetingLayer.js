@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react'
+import { useCallback, useEffect, useState } from 'react'
 import { Keyboard, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
@@ -39,14 +39,14 @@ function useDelayedRelease(isActive, delayMs) {
 /** Draws the meeting reducer's phase over the navigator. */
 export function MeetingLayer() {
   const meeting = useSelector(selectMeeting)
-  const { phase } = meeting
+  const { phase, call } = meeting
   const { dismissCall } = useMeetingActions()
   const isStageMounted = useDelayedRelease(isCameraPhase(phase), CAPTURE_RELEASE_MS)
   // Held here so that the report form outlives the call.
   const [reportedCall, setReportedCall] = useState(null)
   const isIdle = phase === 'idle'
   const PhaseScreen = SCREENS_BY_PHASE[phase]
-  const reportCall = () => setReportedCall(meeting.call)
+  const reportCall = useCallback(() => setReportedCall(call), [call])
 
   useEffect(() => {
     if (!isIdle) Keyboard.dismiss()

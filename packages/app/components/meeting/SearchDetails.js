@@ -1,5 +1,6 @@
 import { FOCUSES } from '@demitasse/core'
 import { useBackButton } from '@demitasse/platform'
+import { memo } from 'react'
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
@@ -37,7 +38,7 @@ function describeSearch({ isOffline, fitSeconds, focus, chapterId }) {
 }
 
 /** `entry` is null until the server has acknowledged the join. */
-export function SearchDetails({ entry, roomStatus }) {
+export const SearchDetails = memo(function SearchDetails({ entry, roomStatus }) {
   const { focus } = useAccount().profile
   const { leaveMeeting } = useMeetingActions()
   const isOffline = useSelector(selectIsOffline)
@@ -75,4 +76,4 @@ export function SearchDetails({ entry, roomStatus }) {
       </View>
     </StageBody>
   )
-}
+})

@@ -11,7 +11,7 @@ export function MockWebView({ ref, onMessage, ...props }) {
       pageId: 1,
       capture,
       isMicrophoneDetected: true,
-      connection: 'connected',
+      isConnected: true,
       isPartnerMicrophoneOn: true,
       isPartnerCameraOn: true,
     }
