@@ -2,21 +2,10 @@ import { getFirstName } from '@demitasse/core'
 import { router } from 'expo-router'
 
 import { EventRow } from '@/components/events/EventRow'
-import {
-  Badge,
-  Chip,
-  ListRow,
-  NextPageControl,
-  QueryContent,
-  Screen,
-  ScrollContent,
-  Section,
-  useRefreshControl,
-} from '@/components/ui'
+import { Badge, Chip, ListRow, PagedSections, Screen } from '@/components/ui'
 import { ActiveWatchRow } from '@/components/watch/ActiveWatchRow'
 import { useApiList, useApiQuery } from '@/lib/api/hooks'
 import { formatBadgeCount, formatCount } from '@/lib/format'
-import { useRuntime } from '@/lib/runtime-context'
 import { useAccount } from '@/lib/session/account'
 
 import { OtherDeviceRow } from './OtherDeviceRow'
@@ -41,34 +30,34 @@ function UnreadRow() {
   )
 }
 
-function UpcomingEvents() {
+function useEventSection() {
   const query = useApiList('listEvents')
-  const emptyRow = (
-    <ListRow
-      icon="calendar"
-      title="No events yet"
-      caption="Chapters host rounds of two-minute calls"
-      onPress={() => router.navigate('/chapters')}
-    />
-  )
-  return (
-    <Section title="Upcoming events">
-      <QueryContent query={query}>
-        {(events) =>
-          events.length > 0
-            ? events.map((event) => <EventRow key={event.id} event={event} />)
-            : emptyRow
-        }
-      </QueryContent>
-      <NextPageControl query={query} />
-    </Section>
-  )
+  return {
+    title: 'Upcoming events',
+    query,
+    renderItem: (event) => <EventRow event={event} />,
+    emptyContent: (
+      <ListRow
+        icon="calendar"
+        title="No events yet"
+        caption="Chapters host rounds of two-minute calls"
+        onPress={() => router.navigate('/chapters')}
+      />
+    ),
+  }
 }
 
 export function HomeScreen() {
-  const { queryClient } = useRuntime()
   const { user, profile } = useAccount()
-  const refreshControl = useRefreshControl(() => queryClient.invalidateQueries())
+  const eventSection = useEventSection()
+  const header = (
+    <>
+      <OtherDeviceRow />
+      <StartCard />
+      <ActiveWatchRow />
+      <UnreadRow />
+    </>
+  )
   return (
     <Screen
       isTab
@@ -76,13 +65,7 @@ export function HomeScreen() {
       caption="Free early access"
       action={<Chip icon="zap" label={formatCount(user.credits, 'credit')} />}
     >
-      <ScrollContent refreshControl={refreshControl}>
-        <OtherDeviceRow />
-        <StartCard />
-        <ActiveWatchRow />
-        <UnreadRow />
-        <UpcomingEvents />
-      </ScrollContent>
+      <PagedSections header={header} sections={[eventSection]} />
     </Screen>
   )
 }
