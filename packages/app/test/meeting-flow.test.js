@@ -2,7 +2,7 @@ import { notificationAsync } from 'expo-haptics'
 import { act, screen, waitFor } from 'expo-router/testing-library'
 import { AppState, BackHandler, Linking } from 'react-native'
 
-import { entry, getTimeAfter, liveCall, match } from './support/records'
+import { attendance, entry, getTimeAfter, liveCall, match } from './support/records'
 import { getRoomFrameProps, pressControl, renderApp } from './support/render-app'
 
 const expectControls = (controls) =>
@@ -131,4 +131,27 @@ test('reconnecting adds no socket listeners', async () => {
   })
 
   expect(countListeners()).toEqual(initialCounts)
+})
+
+describe('with a report form open when the next event round starts', () => {
+  const nextMatch = { ...match, callId: entry.id, eventId: attendance.id, round: 2 }
+
+  beforeEach(async () => {
+    const event = { ...attendance, state: 'live', round: 1, seat: 'paired' }
+    const { socket } = renderApp({ activity: { event, call: { ...liveCall, state: 'ended' } } })
+    await pressControl('Report')
+    act(() => socket.receiveEvent('queue:matched', nextMatch))
+  })
+
+  test('the form says that the round has started', () => {
+    expect(screen.getByText(/^Round 2 has started/)).toBeOnTheScreen()
+  })
+
+  test('the room is joined only after the form closes', async () => {
+    expect(getRoomFrameProps().controls.roomUrl).toBeNull()
+
+    await pressControl('Close')
+
+    await expectControls({ roomUrl: nextMatch.roomUrl, isPaused: false })
+  })
 })

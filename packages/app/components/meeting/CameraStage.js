@@ -8,16 +8,14 @@ import { useRuntime } from '@/lib/runtime-context'
 import { StageLayout } from './StageLayout'
 
 /** Owns the room frame and its controls. `meeting` is the reducer's state with its `phase`. */
-export function CameraStage({ meeting, reportedCallId, onReport }) {
+export function CameraStage({ meeting, isPaused, isCallHeld, onReport }) {
   const { phase, startStep, call } = meeting
   const { apiUrl } = useRuntime()
   const [devices, setDevices] = useState({ isMicrophoneOn: true, isCameraOn: true })
   const [previewBottomOffset, setPreviewBottomOffset] = useState(0)
   const isCapturing = isCameraPhase(phase) && startStep !== 'permission'
   const isInCall = phase === 'call'
-  const isPaused = Boolean(reportedCallId)
-  // An event's next call waits for the report form to close, instead of going live with no media.
-  const roomUrl = isInCall && (!isPaused || reportedCallId === call.callId) ? call.roomUrl : null
+  const roomUrl = isInCall && !isCallHeld ? call.roomUrl : null
   const [roomStatus, setRoomStatus] = useRoomStatus({
     startStep,
     isWaiting: isCapturing && !isInCall,

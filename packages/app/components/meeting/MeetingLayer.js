@@ -3,6 +3,7 @@ import { Keyboard, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { EventSummary } from '@/components/events/EventSummary'
+import { WaitingRoundNotice } from '@/components/events/WaitingRoundNotice'
 import { FeedbackScreen } from '@/components/feedback/FeedbackScreen'
 import { ReportSheet } from '@/components/safety/ReportSheet'
 import { isCameraPhase, selectMeeting } from '@/lib/meeting/selectors'
@@ -44,6 +45,9 @@ export function MeetingLayer() {
   const isStageMounted = useDelayedRelease(isCameraPhase(phase), CAPTURE_RELEASE_MS)
   // Held here so that the report form outlives the call.
   const [reportedCall, setReportedCall] = useState(null)
+  // An event's next call waits for the report form to close, instead of going live with no media.
+  const isCallHeld =
+    phase === 'call' && reportedCall !== null && reportedCall.callId !== call.callId
   const isIdle = phase === 'idle'
   const PhaseScreen = SCREENS_BY_PHASE[phase]
   const reportCall = useCallback(() => setReportedCall(call), [call])
@@ -57,7 +61,8 @@ export function MeetingLayer() {
       {isStageMounted && (
         <CameraStage
           meeting={meeting}
-          reportedCallId={reportedCall?.callId}
+          isPaused={reportedCall !== null}
+          isCallHeld={isCallHeld}
           onReport={reportCall}
         />
       )}
@@ -70,6 +75,7 @@ export function MeetingLayer() {
         <ReportSheet
           member={reportedCall.partner}
           callId={reportedCall.callId}
+          notice={isCallHeld && <WaitingRoundNotice call={call} />}
           onSubmitted={() => dismissCall(reportedCall.callId)}
           onClose={() => setReportedCall(null)}
         />

@@ -38,7 +38,7 @@ function ReasonField({ form }) {
   )
 }
 
-function ReportSteps({ member, callId = null, onSubmitted, onClose }) {
+function ReportSteps({ member, callId = null, notice, onSubmitted, onClose }) {
   const form = useSchemaForm(reportInput, {
     reportedId: member.userId,
     callId,
@@ -56,7 +56,12 @@ function ReportSteps({ member, callId = null, onSubmitted, onClose }) {
       <Sheet
         title="Report sent"
         onClose={closeSheet}
-        footer={<Button label="Done" onPress={closeSheet} />}
+        footer={
+          <>
+            {notice}
+            <Button label="Done" onPress={closeSheet} />
+          </>
+        }
       >
         <StateMessage
           icon="shield"
@@ -82,6 +87,7 @@ function ReportSteps({ member, callId = null, onSubmitted, onClose }) {
 
   const footer = (
     <>
+      {notice}
       <ErrorText error={report.error} />
       <Button
         variant="danger"
@@ -109,7 +115,10 @@ function ReportSteps({ member, callId = null, onSubmitted, onClose }) {
   )
 }
 
-/** Takes `member`, `callId`, `onSubmitted` and `onClose`, which receives `{isSubmitted}`. */
+/**
+ * Takes `member`, `callId`, a `notice` element to pin above the button, `onSubmitted`, and `onClose`,
+ * which receives `{isSubmitted}`.
+ */
 export function ReportSheet(props) {
   return (
     <SheetGroup label="Report">
