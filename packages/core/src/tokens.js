@@ -40,5 +40,6 @@ export const LAYOUT = {
   buttonRadius: 12,
   touchTarget: 44,
   columnWidth: 640,
+  sidebarWidth: 240,
   sidebarBreakpoint: 900,
 }

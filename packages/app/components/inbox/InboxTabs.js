@@ -23,6 +23,16 @@ const SCREEN_OPTIONS = {
 
 export function InboxTabs() {
   const counts = useApiQuery('getUnreadCounts').data
+  const tabs = [
+    { name: 'index', title: 'Requests', icon: 'user-plus', unreadCount: counts?.requests },
+    { name: 'messages', title: 'Messages', icon: 'message-circle', unreadCount: counts?.messages },
+    {
+      name: 'notifications',
+      title: 'Notifications',
+      icon: 'bell',
+      unreadCount: counts?.notifications,
+    },
+  ]
   return (
     <Screen isTab title="Inbox" caption="Requests, messages and notifications">
       <Tabs
@@ -30,18 +40,9 @@ export function InboxTabs() {
         safeAreaInsets={{ top: 0, bottom: 0 }}
         screenOptions={SCREEN_OPTIONS}
       >
-        <Tabs.Screen
-          name="index"
-          options={buildTabOptions('Requests', 'user-plus', counts?.requests)}
-        />
-        <Tabs.Screen
-          name="messages"
-          options={buildTabOptions('Messages', 'message-circle', counts?.messages)}
-        />
-        <Tabs.Screen
-          name="notifications"
-          options={buildTabOptions('Notifications', 'bell', counts?.notifications)}
-        />
+        {tabs.map((tab) => (
+          <Tabs.Screen key={tab.name} name={tab.name} options={buildTabOptions(tab)} />
+        ))}
       </Tabs>
     </Screen>
   )

@@ -1,16 +1,12 @@
 import { useEffect } from 'react'
-import { View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useSelector } from 'react-redux'
 
 import { MeetingLayer } from '@/components/meeting/MeetingLayer'
-import { COLUMN_CLASSES } from '@/components/ui'
-import { WatchAlertBanner } from '@/components/watch/WatchAlertBanner'
 import { useApiList } from '@/lib/api/hooks'
 import { useRuntime } from '@/lib/runtime-context'
 import { selectSession } from '@/lib/session/slice'
 
-import { NotificationBanner } from './NotificationBanner'
+import { BannerArea } from './BannerArea'
 import { PushBridge } from './PushBridge'
 
 // These lists stay current before their tabs are opened, so that they can be read offline.
@@ -30,7 +26,6 @@ function ListSubscription({ routeName }) {
 export function MemberLayer() {
   const { pushChannel, socketLink } = useRuntime()
   const { token } = useSelector(selectSession)
-  const insets = useSafeAreaInsets()
 
   useEffect(() => socketLink.openConnection(token), [socketLink, token])
 
@@ -41,10 +36,7 @@ export function MemberLayer() {
         <ListSubscription key={routeName} routeName={routeName} />
       ))}
       <MeetingLayer />
-      <View className={`${COLUMN_CLASSES} absolute gap-2`} style={{ top: insets.top + 8 }}>
-        <WatchAlertBanner />
-        <NotificationBanner />
-      </View>
+      <BannerArea />
     </>
   )
 }

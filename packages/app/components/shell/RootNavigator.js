@@ -13,6 +13,7 @@ import { selectPhase } from '@/lib/meeting/selectors'
 import { AccountContext, useAccountLoader } from '@/lib/session/account'
 
 import { MemberLayer } from './MemberLayer'
+import { Sidebar, useHasSidebar } from './Sidebar'
 import { FONT_ASSETS, NAVIGATION_THEME } from './theme'
 
 // When the stage changes, the navigator opens the first route that the new stage allows.
@@ -41,23 +42,21 @@ const ROUTE_GROUPS = [
 
 function RouteStack({ stage }) {
   const isCovered = useSelector((state) => selectPhase(state) !== 'idle')
+  const hasSidebar = useHasSidebar()
   return (
-    <View
-      role="main"
-      collapsable={false}
-      aria-hidden={isCovered}
-      inert={isCovered}
-      className="flex-1"
-    >
-      <Stack screenOptions={{ headerShown: false }}>
-        {ROUTE_GROUPS.map(({ stages, routes }) => (
-          <Stack.Protected key={routes[0]} guard={stages.includes(stage)}>
-            {routes.map((name) => (
-              <Stack.Screen key={name} name={name} />
-            ))}
-          </Stack.Protected>
-        ))}
-      </Stack>
+    <View collapsable={false} aria-hidden={isCovered} inert={isCovered} className="flex-1 flex-row">
+      {hasSidebar && stage === 'member' && <Sidebar />}
+      <View role="main" className="flex-1">
+        <Stack screenOptions={{ headerShown: false }}>
+          {ROUTE_GROUPS.map(({ stages, routes }) => (
+            <Stack.Protected key={routes[0]} guard={stages.includes(stage)}>
+              {routes.map((name) => (
+                <Stack.Screen key={name} name={name} />
+              ))}
+            </Stack.Protected>
+          ))}
+        </Stack>
+      </View>
     </View>
   )
 }

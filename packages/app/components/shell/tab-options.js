@@ -19,12 +19,14 @@ export const TAB_SCREEN_OPTIONS = {
   },
 }
 
-export function buildTabOptions(title, icon, unreadCount) {
+export function describeTab({ title, unreadCount }) {
+  return unreadCount ? `${title}, ${formatBadgeCount(unreadCount)} unread` : title
+}
+
+export function buildTabOptions({ title, icon, unreadCount }) {
   return {
     title,
-    tabBarAccessibilityLabel: unreadCount
-      ? `${title}, ${formatBadgeCount(unreadCount)} unread`
-      : title,
+    tabBarAccessibilityLabel: describeTab({ title, unreadCount }),
     tabBarBadge: unreadCount ? formatBadgeCount(unreadCount) : undefined,
     tabBarIcon: ({ focused }) => (
       <Icon name={icon} size={22} color={focused ? 'accent' : 'muted'} />
