@@ -58,7 +58,7 @@ const SCREENS = [
   [
     'Invite before sign-in',
     'You have a chapter invite',
-    { url: '/join/h83zwvmxz8qh', session: null },
+    { url: '/join/h83zwvmkz8qh', session: null },
   ],
   ['New event', 'Create event', { url: `/chapter/${chapter.id}/new-event` }],
   ['Event', 'Hosting chapter', { url: `/event/${event.id}` }],

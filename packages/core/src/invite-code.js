@@ -1,5 +1,6 @@
-// The alphabet has no vowels, so no word in pasted text matches the code pattern.
-export const INVITE_CODE_ALPHABET = '23456789bcdfghjkmnpqrstvwxz'
+// The alphabet has no vowels, so no word in pasted text matches the code pattern. It has no x,
+// which the app's font draws as a multiplication sign between digits.
+export const INVITE_CODE_ALPHABET = '23456789bcdfghjkmnpqrstvwz'
 export const INVITE_CODE_LENGTH = 12
 
 const CODE_PATTERN = `([${INVITE_CODE_ALPHABET}]{${INVITE_CODE_LENGTH}})`

@@ -43,10 +43,10 @@ test('anything but a web address is not a link', () => {
 })
 
 test('an invite code is found in every form that people paste', () => {
-  const code = 'h83zwvmxz8qh'
+  const code = 'h83zwvmkz8qh'
   const texts = [
     code,
-    ' H83Z-WVMX Z8QH ',
+    ' H83Z-WVMK Z8QH ',
     `https://a.co/app/join/${code}?utm=1`,
     `Networking opportunities 🎉 <demitasse://join/${code}>.`,
     `Our code is ${code}!`,

@@ -67,7 +67,7 @@ export const chapter = {
   createdAt: NOW,
   ownerId: user.id,
   memberIds: [user.id],
-  inviteUrl: 'https://api.example.com/app/join/h83zwvmxz8qh',
+  inviteUrl: 'https://api.example.com/app/join/h83zwvmkz8qh',
 }
 export const event = {
   id: buildId(6),
