@@ -1,6 +1,8 @@
 import AxeBuilder from '@axe-core/playwright'
 import { expect } from '@playwright/test'
 
+import { expectText } from '../e2e/support/actions.js'
+
 const VIEWPORTS = [
   { width: 1280, height: 800 },
   { width: 320, height: 568 },
@@ -9,7 +11,7 @@ const VIEWPORTS = [
 
 /** Runs in the browser. Returns the text of visible elements that extend past the window's sides. */
 function findOverflowingText() {
-  return [...document.querySelectorAll('[dir=auto], input, textarea')]
+  return [...document.querySelectorAll('[dir=auto], button, input, textarea')]
     .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'))
     .filter((element) => {
       const { left, right } = element.getBoundingClientRect()
@@ -39,4 +41,9 @@ export async function auditScreen(page, name) {
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => `${id}: ${nodes[0].html}`)
   expect.soft(seriousFindings, `${name} has accessibility findings`).toEqual([])
+}
+
+export async function auditWhenShown(page, name, text) {
+  await expectText(page, text)
+  await auditScreen(page, name)
 }

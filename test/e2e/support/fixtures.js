@@ -6,7 +6,7 @@ import { startTestServer } from '../../helpers/test-server.js'
 import { createAppPage } from './app-page.js'
 
 // Chromium logs these itself for refused requests and while offline.
-const NETWORK_ERROR_PATTERN = /^(Failed to load resource|WebSocket connection to)/
+const NETWORK_ERROR_PATTERN = /^(Failed to load resource|WebSocket (connection to|is already in))/
 
 export { expect }
 

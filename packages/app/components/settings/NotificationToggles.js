@@ -1,8 +1,7 @@
 import { Platform } from 'react-native'
 
-import { Card, ErrorText, SwitchRow, Text } from '@/components/ui'
-import { useApiMutation } from '@/lib/api/hooks'
-import { useNotificationPrefs } from '@/lib/api/use-notification-prefs'
+import { Card, ErrorText, QueryContent, SwitchRow, Text } from '@/components/ui'
+import { useApiMutation, useApiQuery } from '@/lib/api/hooks'
 
 const TOGGLE_TITLES = {
   match: 'Matches',
@@ -10,8 +9,7 @@ const TOGGLE_TITLES = {
   event: 'Events and chapters',
 }
 
-export function NotificationToggles() {
-  const savedPrefs = useNotificationPrefs()
+function ToggleCard({ savedPrefs }) {
   const update = useApiMutation('updateDevice', { invalidates: ['device'] })
   const prefs = { ...savedPrefs, ...(update.isPending && update.variables.body.notificationPrefs) }
 
@@ -35,5 +33,14 @@ export function NotificationToggles() {
         Alerts arrive while Demitasse is open. Your Inbox keeps everything either way.
       </Text>
     </Card>
+  )
+}
+
+export function NotificationToggles() {
+  const query = useApiQuery('getNotificationPrefs')
+  return (
+    <QueryContent query={query}>
+      {({ notificationPrefs }) => <ToggleCard savedPrefs={notificationPrefs} />}
+    </QueryContent>
   )
 }

@@ -33,7 +33,7 @@ export function Text({
   const alignment = isCentered ? 'text-center' : 'text-left'
   return (
     <NativeText
-      className={`max-w-full ${VARIANT_CLASSES[variant]} ${COLOR_CLASSES[color]} ${alignment} ${className}`}
+      className={`min-w-0 max-w-full ${VARIANT_CLASSES[variant]} ${COLOR_CLASSES[color]} ${alignment} ${className}`}
       {...props}
     />
   )
