@@ -1,3 +1,5 @@
+import { normalizeIdentifier } from './text.js'
+
 // The alphabet has no vowels, so no word in pasted text matches the code pattern. It has no x,
 // which the app's font draws as a multiplication sign between digits.
 export const INVITE_CODE_ALPHABET = '23456789bcdfghjkmnpqrstvwz'
@@ -9,7 +11,7 @@ const BARE_CODE_PATTERN = new RegExp(`\\b${CODE_PATTERN}\\b`)
 
 /** Extracts the code from a link, a bare code, or text that contains either. Null if absent. */
 export function extractInviteCode(text) {
-  const normalizedText = text.normalize('NFKC').toLowerCase()
+  const normalizedText = normalizeIdentifier(text).toLowerCase()
   const match =
     normalizedText.match(LINKED_CODE_PATTERN) ??
     normalizedText.match(BARE_CODE_PATTERN) ??

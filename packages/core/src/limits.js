@@ -14,7 +14,8 @@ export const LIMITS = {
   interestLength: 30,
   languageCount: 5,
   linkCount: 3,
-  linkLength: 300,
+  // Counts the percent-encoded URL, where a non-Latin letter takes six to nine characters.
+  linkLength: 1000,
   photoBytes: 5 * 1024 * 1024,
   photoPixels: 512,
 

@@ -1,11 +1,15 @@
+import { removeInvisibleCharacters } from './text.js'
+
 // A scheme is followed by a non-digit, which separates `mailto:a` from `example.com:8080`.
 const SCHEME_PATTERN = /^[a-z][a-z\d+.-]*:(?!\d)/i
-const DOMAIN_PATTERN = /[^.]\.[^.]/
+const DOMAIN_PATTERN = /^([\p{L}\p{N}_-]+\.)+\p{L}[\p{L}\p{N}-]+\.?$/u
+// The URL parser would encode quotation marks into the host name.
+const NON_LINK_PATTERN = /\s|^[\p{Pi}\p{Ps}]/u
 
 /** Returns `text` as an absolute http(s) URL, https by default, or null if it is not one. */
 export function normalizeLink(text) {
-  const trimmedText = text.trim()
-  if (/\s/.test(trimmedText)) return null
+  const trimmedText = removeInvisibleCharacters(text)
+  if (NON_LINK_PATTERN.test(trimmedText)) return null
 
   let url
   try {

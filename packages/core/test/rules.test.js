@@ -29,6 +29,10 @@ test('a link without a scheme becomes https', () => {
   assert.equal(normalizeLink('example.com:8443'), 'https://example.com:8443/')
 })
 
+test('invisible characters around a pasted link are removed', () => {
+  assert.equal(normalizeLink('\u200ea.co/in/x\u200b'), 'https://a.co/in/x')
+})
+
 test('anything but a web address is not a link', () => {
   for (const text of [
     'javascript:alert(1)',
@@ -37,6 +41,11 @@ test('anything but a web address is not a link', () => {
     'ann@example.com',
     'word',
     'a b.co',
+    '“a.co”',
+    '(a.co)',
+    'www,a.co',
+    'a.co,',
+    '1.5',
   ]) {
     assert.equal(normalizeLink(text), null, text)
   }

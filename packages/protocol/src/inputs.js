@@ -5,7 +5,7 @@ import {
   foldText,
   isLanguageCode,
   LIMITS,
-  normalizeLine,
+  normalizeIdentifier,
   normalizeLink,
   REPORT_REASONS,
 } from '@demitasse/core'
@@ -23,6 +23,7 @@ const EMAIL_MESSAGE = 'Enter an e-mail address like name@example.com.'
 const CODE_MESSAGE = 'Enter the six-digit code from the e-mail.'
 const BIRTH_DATE_MESSAGE = 'Enter a real date of birth.'
 const INVITE_MESSAGE = 'Paste an invite link or its code.'
+const LINK_LENGTH_MESSAGE = 'Use a shorter link.'
 const ROUNDS_MESSAGE = `Choose 1 to ${LIMITS.eventRounds} rounds.`
 
 function removeDuplicates(values, getKey = (value) => value) {
@@ -35,26 +36,39 @@ function removeDuplicates(values, getKey = (value) => value) {
   })
 }
 
+// Bounds the items that are parsed before blanks and duplicates are removed.
+const MAX_RAW_ITEM_COUNT = 100
+
 function createListSchema(itemSchema, { maxCount, noun, getKey }) {
-  return z
+  const message = `Add up to ${maxCount} ${noun}.`
+  function checkRawCount(values, context) {
+    if (values?.length > MAX_RAW_ITEM_COUNT) context.addIssue(message)
+    return values
+  }
+  const listSchema = z
     .array(itemSchema)
     .overwrite((values) => removeDuplicates(values.filter(Boolean), getKey))
-    .max(maxCount, `Add up to ${maxCount} ${noun}.`)
-    .default([])
+    .max(maxCount, message)
+  return z.preprocess(checkRawCount, listSchema).default([])
 }
+
+const EMAIL_ATOM = "[\\p{L}\\p{M}\\p{N}!#$&'*+/=?^_~-]+"
+const DOMAIN_CHARACTER = '[\\p{L}\\p{M}\\p{N}-]'
+const EMAIL_PATTERN = new RegExp(
+  `^${EMAIL_ATOM}(\\.${EMAIL_ATOM})*@(${DOMAIN_CHARACTER}+\\.)+${DOMAIN_CHARACTER}{2,}$`,
+  'u',
+)
 
 const emailSchema = z
   .string(EMAIL_MESSAGE)
-  .overwrite((text) => normalizeLine(text).normalize('NFKC').toLowerCase())
+  // A Turkish keyboard capitalizes i as İ, which `toLowerCase` does not reverse.
+  .overwrite((text) => normalizeIdentifier(text).replaceAll('İ', 'i').toLowerCase())
   .max(LIMITS.emailLength, { error: EMAIL_MESSAGE, abort: true })
-  .regex(
-    /^[\p{L}\p{M}\p{N}.!#$&'*+/=?^_~-]+@([\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]{2,}$/u,
-    EMAIL_MESSAGE,
-  )
+  .regex(EMAIL_PATTERN, EMAIL_MESSAGE)
 
 const codeSchema = z
   .string(CODE_MESSAGE)
-  .overwrite((text) => normalizeLine(text).normalize('NFKC').replace(/[\s-]/g, ''))
+  .overwrite((text) => normalizeIdentifier(text).replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${LIMITS.signInCodeLength}}$`), CODE_MESSAGE)
 
 export const codeRequestInput = z.object({ email: emailSchema })
@@ -79,12 +93,13 @@ const languageSchema = z
 // A blank link is valid, and `createListSchema` drops it.
 const linkSchema = z
   .string()
+  .max(LIMITS.linkLength, { error: LINK_LENGTH_MESSAGE, abort: true })
   .overwrite((text) => normalizeLink(text) ?? text.trim())
   .refine(
     (text) => text === '' || normalizeLink(text) !== null,
     'Enter a web address like linkedin.com/in/you.',
   )
-  .max(LIMITS.linkLength, `Use a link of ${LIMITS.linkLength} characters or fewer.`)
+  .max(LIMITS.linkLength, LINK_LENGTH_MESSAGE)
 
 export const profileInput = z.object({
   displayName: createLineSchema({
@@ -110,7 +125,7 @@ export const profileInput = z.object({
 export const accountDeletionInput = z.object({
   confirm: z
     .string('Type DELETE to confirm.')
-    .trim()
+    .overwrite(normalizeIdentifier)
     .toUpperCase()
     .regex(/^DELETE$/, 'Type DELETE to confirm.'),
 })

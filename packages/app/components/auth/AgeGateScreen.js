@@ -1,3 +1,4 @@
+import { normalizeIdentifier } from '@demitasse/core'
 import { signUpInput } from '@demitasse/protocol'
 import { useState } from 'react'
 import { View } from 'react-native'
@@ -15,7 +16,7 @@ const DATE_PARTS = [
 ]
 
 function formatBirthDate({ year, month, day }) {
-  return [year, month, day].map((part) => part.normalize('NFKC').trim().padStart(2, '0')).join('-')
+  return [year, month, day].map((part) => normalizeIdentifier(part).padStart(2, '0')).join('-')
 }
 
 export function AgeGateScreen() {
