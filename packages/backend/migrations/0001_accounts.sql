@@ -1,5 +1,10 @@
 -- Up Migration
 
+DO $$
+BEGIN
+  ASSERT getdatabaseencoding() = 'UTF8', 'its encoding must be UTF8, not ' || getdatabaseencoding();
+END $$;
+
 -- Supplies the `sort_key` columns that lists are ordered and paginated by.
 CREATE SEQUENCE sort_keys;
 
@@ -60,6 +65,12 @@ SELECT
   ) AS card
 FROM users
 LEFT JOIN profiles ON profiles.user_id = users.id;
+
+-- A card with only the name, for a viewer who may not see the profile.
+CREATE FUNCTION redact_card(card json) RETURNS json IMMUTABLE
+RETURN (card::jsonb || '{
+  "role": "", "company": "", "focus": null, "interests": [], "languages": [], "photoPath": null
+}')::json;
 
 CREATE TABLE sign_in_codes (
   email_hash text PRIMARY KEY,

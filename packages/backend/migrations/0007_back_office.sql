@@ -21,7 +21,7 @@ SELECT
   reported.email AS reported_email,
   reported.status AS reported_status,
   ARRAY(
-    SELECT earlier.reason || ' on ' || earlier.created_at::date
+    SELECT earlier.reason || ' on ' || earlier.created_at::date || ' by ' || earlier.reporter_id
     FROM attributed_reports AS earlier
     WHERE earlier.current_account_id = report.current_account_id
       AND earlier.created_at < report.created_at

@@ -3,7 +3,28 @@ import { isSecureUrl } from '@demitasse/core'
 import * as z from 'zod'
 
 const PUBLIC_URL_MESSAGE = 'must be an https origin with no path (http is allowed on loopback)'
-const TURN_URLS_MESSAGE = 'must be a comma-separated list of turn: or turns: URLs'
+const TURN_URL_PATTERN = /^turns?:([\w.:[\]-]+)(\?transport=(udp|tcp))?$/
+
+const proxyAddressSchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+])
+
+function isTurnUrl(text) {
+  const hostAndPort = text.match(TURN_URL_PATTERN)?.[1]
+  return hostAndPort !== undefined && URL.canParse(`https://${hostAndPort}`)
+}
+
+function createListSchema(isValidItem, itemDescription) {
+  const message = `must be a comma-separated list of ${itemDescription}`
+  return z
+    .string(message)
+    .transform((text) => text.split(',').map((item) => item.trim()))
+    .refine((items) => items.every(isValidItem), message)
+}
 
 const environmentSchema = z.object({
   DATABASE_URL: z.string('must be a postgres:// URL').regex(/^postgres(ql)?:\/\//),
@@ -13,14 +34,18 @@ const environmentSchema = z.object({
   HOST: z.union([z.ipv6(), z.hostname()], 'must be a host name or IP address').default('127.0.0.1'),
   PORT: z.coerce.number('must be a port from 1 to 65535').int().min(1).max(65535).default(3000),
   SERVER_SECRET: z.string('must be a random string of at least 32 characters').min(32),
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
-  MAIL_FROM: z.string('must contain an e-mail address').regex(/\S@\S/),
-  TURN_URLS: z
-    .string(TURN_URLS_MESSAGE)
-    .transform((text) => text.split(',').map((url) => url.trim()))
-    .refine((urls) => urls.every((url) => /^turns?:[^\s/]+$/.test(url)), TURN_URLS_MESSAGE),
-  TURN_SECRET: z.string("must be coturn's static-auth-secret").min(1),
-  TRUST_PROXY: z.string().default('loopback'),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    hostname: /./,
+    error: 'must be an smtp:// or smtps:// URL',
+  }),
+  MAIL_FROM: z.string('must contain an e-mail address').regex(/[^\s<]@[^\s>]/),
+  TURN_URLS: createListSchema(isTurnUrl, 'turn: or turns: URLs'),
+  TURN_SECRET: z.string("must be coturn's static-auth-secret").regex(/\S/),
+  TRUST_PROXY: createListSchema(
+    (text) => proxyAddressSchema.safeParse(text).success,
+    'IP addresses or CIDR ranges',
+  ).default(['loopback']),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error'], 'must be debug, info, warn or error')
     .default('info'),

@@ -30,7 +30,7 @@ test('an open report names both members and lists earlier, resolved reports', as
     [report.reporter_name, report.reported_email],
     [second.displayName, reported.email],
   )
-  assert.match(report.earlier_reports.join(), /^spam on \d{4}/)
+  assert.match(report.earlier_reports.join(), new RegExp(`^spam on .+ by ${first.id}$`))
 })
 
 test('a ticket is open until it is resolved', async (context) => {
@@ -82,9 +82,20 @@ test('a member who has deleted their account can still be suspended', async (con
   const member = await server.signUp({ email })
   await member.api.deleteAccount({ body: { confirm: 'DELETE' } })
 
-  await runStatement(server, "Suspend a deleted account's address, by the account's id", member.id)
+  await runStatement(server, 'Suspend a deleted account', member.id)
 
   await assert.rejects(server.signUp({ email }), { code: 'account_suspended' })
+})
+
+test('a deleted account can be reinstated', async (context) => {
+  const server = await setUpServer(context)
+  const member = await server.signUp({ email })
+  await runStatement(server, 'Suspend')
+  await member.api.deleteAccount({ body: { confirm: 'DELETE' } })
+
+  await runStatement(server, 'Reinstate a deleted account', member.id)
+
+  assert.equal(await getCredits(await server.signUp({ email })), 10)
 })
 
 test('credits can be granted', async (context) => {

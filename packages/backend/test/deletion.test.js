@@ -173,6 +173,20 @@ test("the block list does not reveal a deleted member's new account", async (con
   )
 })
 
+test('an inherited block that was undone is not inherited again', async (context) => {
+  const server = await setUpServer(context)
+  const [firstAccount, target] = await server.createMembers(2)
+  await meetAndBlock(firstAccount, target)
+  await deleteAccount(firstAccount)
+  const secondAccount = await server.signUp({ email: firstAccount.email })
+  await secondAccount.api.unblockMember({ params: target })
+
+  await deleteAccount(secondAccount)
+
+  const thirdAccount = await server.signUp({ email: firstAccount.email })
+  assert.deepEqual((await thirdAccount.api.listBlocks()).items, [])
+})
+
 test('a new account inherits a suspension', async (context) => {
   const server = await setUpServer(context)
   const member = await server.signUp()

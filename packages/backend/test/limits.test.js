@@ -115,6 +115,13 @@ test('an unreadable body is refused in the error format', async (context) => {
   }
 })
 
+test('a POST with the JSON content type needs no body', async (context) => {
+  const server = await setUpServer(context)
+  const authorization = `Bearer ${(await server.signUp()).token}`
+  const response = await postBody(server, ROUTES.signOut.path, { headers: { authorization } })
+  assert.equal(response.status, 200)
+})
+
 test('a body over the limit is refused with 413', async (context) => {
   const server = await setUpServer(context)
   const response = await postBody(server, '/auth/code', {

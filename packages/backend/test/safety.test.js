@@ -91,6 +91,18 @@ test('the blocked member cannot undo the block', async (context) => {
   assert.equal((await ann.api.listBlocks()).items.length, 1)
 })
 
+test("blocking the reporter shows a reported member only the reporter's name", async (context) => {
+  const { url, ann, ben } = await setUpPair(context)
+  await completeCall(url, [ann, ben])
+  await reportMember(ann, ben)
+  await ann.api.updateProfile({ body: { displayName: 'Ann', company: 'New employer' } })
+
+  await blockMember(ben, ann)
+
+  const [{ member }] = (await ben.api.listBlocks()).items
+  assert.deepEqual([member.displayName, member.company], ['Ann', ''])
+})
+
 test('a member cannot report themselves', async (context) => {
   const { ann } = await setUpPair(context)
   await assert.rejects(reportMember(ann, ann), { status: 404 })

@@ -4,6 +4,8 @@ import * as z from 'zod'
 import { focusSchema, idSchema, pairIdSchema, timestampSchema } from './fields.js'
 import { PREFERENCE_BY_NOTIFICATION_TYPE } from './push-channel.js'
 
+const eventStateSchema = z.enum(['scheduled', 'live', 'finished', 'cancelled'])
+
 export const emptyRecord = z.object({})
 
 export const userRecord = z.object({
@@ -99,6 +101,7 @@ export const notificationRecord = z.object({
   actor: memberCardRecord.nullable(),
   chapterName: z.string().nullable(),
   eventTitle: z.string().nullable(),
+  eventState: eventStateSchema.nullable(),
 })
 
 export const notificationPrefsRecord = z.object({
@@ -130,7 +133,7 @@ export const eventRecord = z.object({
   title: z.string(),
   startsAt: timestampSchema,
   rounds: z.int(),
-  state: z.enum(['scheduled', 'live', 'finished', 'cancelled']),
+  state: eventStateSchema,
 })
 
 /** An event as one attendee sees it. `seat` is null for an attendee who missed `round`. */

@@ -107,6 +107,7 @@ export const notification = {
   actor: partner,
   chapterName: null,
   eventTitle: null,
+  eventState: null,
 }
 const metMember = { callId: match.callId, partner, connectionState: 'none' }
 

@@ -4,7 +4,7 @@ import { ApiError } from '@demitasse/protocol'
 
 import { createSession, deleteSignUpSessions, selectUserByEmail } from '../auth/index.js'
 import { lockAllPairing, lockMember } from '../database/index.js'
-import { createDisconnectMessage } from '../realtime/index.js'
+import { createDisconnectMessage, createMemberChangedMessage } from '../realtime/index.js'
 import { inheritSeparations } from '../safety/index.js'
 import { createKeyedHasher } from '../signing.js'
 import * as store from './store.js'
@@ -72,6 +72,11 @@ export function createAccountService(
       const user = await store.lockUndeletedUser(transaction, userId)
       if (!user) throw new ApiError('unauthenticated')
 
+      const affectedMembers = await store.selectAffectedMembers(transaction, userId)
+      realtime.publishOnCommit(
+        transaction,
+        affectedMembers.map(({ id }) => createMemberChangedMessage(id)),
+      )
       await store.eraseUser(transaction, {
         userId,
         emailHash: hashEmail(user.email),

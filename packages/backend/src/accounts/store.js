@@ -63,6 +63,17 @@ export function lockUndeletedUser(transaction, userId) {
   )
 }
 
+/** The members with a connection, request or join request that the deletion changes. */
+export function selectAffectedMembers(client, userId) {
+  return client.queryRows(
+    `SELECT user_id AS id FROM contacts WHERE other_id = $1
+     UNION SELECT to_user FROM connection_requests WHERE from_user = $1 AND state = 'pending'
+     UNION SELECT owner_id FROM join_requests JOIN chapters ON chapters.id = chapter_id
+       WHERE user_id = $1 AND state = 'pending'`,
+    [userId],
+  )
+}
+
 export async function eraseUser(transaction, { userId, emailHash, isSuspended }) {
   await Promise.all([
     ...ERASE_STATEMENTS.map((statement) => transaction.queryRows(statement, [userId])),

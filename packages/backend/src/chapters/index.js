@@ -12,7 +12,7 @@ export { selectMemberIds } from './chapter-store.js'
 export function registerChapters(context, features) {
   const { database, router } = context
   const chapters = createChapterService(context)
-  const joinRequests = createJoinRequestService(context, features)
+  const joinRequests = createJoinRequestService(context, { ...features, chapters })
 
   function createAnswerHandler(state) {
     return ({ userId, params }) =>

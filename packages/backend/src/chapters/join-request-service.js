@@ -8,7 +8,7 @@ import { requireChapterOwner } from './access.js'
 import { insertMember, selectChapter, selectChapterByInviteCode } from './chapter-store.js'
 import * as store from './join-request-store.js'
 
-export function createJoinRequestService({ database, realtime }, { notifications }) {
+export function createJoinRequestService({ database, realtime }, { chapters, notifications }) {
   /** Opening an invite again returns the current state and notifies nobody. */
   function createJoinRequest(userId, inviteCode) {
     return database.runTransaction(async (transaction) => {
@@ -49,11 +49,13 @@ export function createJoinRequestService({ database, realtime }, { notifications
         await notifications.createNotifications(transaction, [
           { userId, type: 'accepted', refId: chapterId, chapterId },
         ])
+        await chapters.publishToMembers(transaction, chapterId, ['chapters', 'events'])
+      } else {
+        realtime.publishOnCommit(
+          transaction,
+          [ownerId, userId].map((id) => createDataChangedMessage(id, ['chapters'])),
+        )
       }
-      realtime.publishOnCommit(
-        transaction,
-        [ownerId, userId].map((id) => createDataChangedMessage(id, ['chapters', 'events'])),
-      )
       return joinRequest
     })
   }

@@ -56,7 +56,9 @@ export function createEventSchedule(
       }),
     ])
     await events.publishAttendances(transaction, event.id)
-    if (round === 1) await chapters.publishToMembers(transaction, event.chapterId, ['events'])
+    if (round === 1) {
+      await chapters.publishToMembers(transaction, event.chapterId, ['events', 'notifications'])
+    }
   }
 
   /** The break starts at the round's last `endsAt`. A round with no live call lasts a full call. */

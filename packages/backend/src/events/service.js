@@ -68,7 +68,7 @@ export function createEventService(
   async function closeEvent(transaction, event, state) {
     if (!(await store.closeEvent(transaction, event.id, state))) throw new ApiError('event_closed')
     await publishAttendances(transaction, event.id)
-    await chapters.publishToMembers(transaction, event.chapterId, ['events'])
+    await chapters.publishToMembers(transaction, event.chapterId, ['events', 'notifications'])
   }
 
   /** Calls in progress run to their end. */

@@ -21,6 +21,14 @@ function sendError(error, request, reply) {
   reply.code(apiError.status).send(apiError.toResponse())
 }
 
+/** Many clients send the JSON content type on a POST that has no body, which Fastify refuses. */
+function allowEmptyJsonBody(app) {
+  const parseJson = app.getDefaultJsonParser('error', 'error')
+  app.addContentTypeParser('application/json', { parseAs: 'string' }, (request, text, done) =>
+    parseJson(request, text || '{}', done),
+  )
+}
+
 export async function createHttpApp({ settings, logger, webClient }) {
   const app = Fastify({
     loggerInstance: logger,
@@ -54,6 +62,7 @@ export async function createHttpApp({ settings, logger, webClient }) {
   await app.register(compress, { globalDecompression: false })
   await app.register(multipart, { limits: { fileSize: LIMITS.photoBytes, files: 1, parts: 5 } })
 
+  allowEmptyJsonBody(app)
   app.setErrorHandler(sendError)
   app.setNotFoundHandler((request, reply) => sendError(new ApiError('not_found'), request, reply))
   return app

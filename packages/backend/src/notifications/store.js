@@ -7,7 +7,8 @@ const NOTIFICATION_COLUMNS = `id, user_id AS "userId", type, ref_id AS "refId", 
   created_at AS "createdAt",
   (SELECT card FROM member_cards WHERE member_cards.user_id = actor_id) AS actor,
   (SELECT name FROM chapters WHERE chapters.id = notifications.chapter_id) AS "chapterName",
-  (SELECT title FROM events WHERE events.id = event_id) AS "eventTitle"`
+  (SELECT title FROM events WHERE events.id = event_id) AS "eventTitle",
+  (SELECT state FROM events WHERE events.id = event_id) AS "eventState"`
 
 /** A repeat of an existing notification moves it to the top instead of adding a row. */
 export function upsertNotifications(client, notifications) {

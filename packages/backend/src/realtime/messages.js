@@ -15,6 +15,11 @@ export function createDataChangedMessage(userId, topics) {
   return createUserMessage(userId, 'data:changed', { topics })
 }
 
+/** Makes `userId` reload everything that shows other members, after one was hidden or restored. */
+export function createMemberChangedMessage(userId) {
+  return createDataChangedMessage(userId, ['connections', 'threads', 'notifications', 'chapters'])
+}
+
 /** `room` is a user id or a socket id. */
 export function createDisconnectMessage(room) {
   return { namespace: '/', room, shouldDisconnect: true }

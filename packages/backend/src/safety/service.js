@@ -5,10 +5,8 @@ import { lockAllPairing, lockPair } from '../database/index.js'
 import { requireFound } from '../errors.js'
 import { deleteNotificationsBetween } from '../notifications/index.js'
 import { selectRelationship } from '../profiles/index.js'
-import { createDataChangedMessage } from '../realtime/index.js'
+import { createMemberChangedMessage } from '../realtime/index.js'
 import * as store from './store.js'
-
-const CHANGED_TOPICS = ['connections', 'threads', 'notifications', 'chapters']
 
 export function createSafetyService({ database, realtime }, { calls, queue }) {
   async function separateMembers(transaction, { ownerId, targetId, kind }) {
@@ -21,7 +19,7 @@ export function createSafetyService({ database, realtime }, { calls, queue }) {
     ])
     await calls.closeCurrentCall(transaction, ownerId, (call) => call.partnerId === targetId)
     await deleteNotificationsBetween(transaction, ownerId, targetId)
-    realtime.publishOnCommit(transaction, [createDataChangedMessage(ownerId, CHANGED_TOPICS)])
+    realtime.publishOnCommit(transaction, [createMemberChangedMessage(ownerId)])
   }
 
   function reportMember(userId, report) {
@@ -39,7 +37,7 @@ export function createSafetyService({ database, realtime }, { calls, queue }) {
     })
   }
 
-  /** The block list shows the member's card, so only an acquaintance can be blocked. */
+  /** The block list shows the member's name, so only an acquaintance can be blocked. */
   async function blockMember(ownerId, targetId) {
     const { isAcquainted } = await selectRelationship(database, ownerId, targetId)
     requireFound(isAcquainted)
@@ -50,7 +48,7 @@ export function createSafetyService({ database, realtime }, { calls, queue }) {
 
   async function unblockMember(ownerId, targetId) {
     await store.deleteBlock(database, { ownerId, targetId })
-    realtime.publishMessages([createDataChangedMessage(ownerId, CHANGED_TOPICS)])
+    realtime.publishMessages([createMemberChangedMessage(ownerId)])
     await queue.recheckSearch(ownerId)
   }
 

@@ -34,7 +34,7 @@ export function deleteBlock(client, { ownerId, targetId }) {
 export function selectBlockPage(client, ownerId, cursor) {
   return client.queryRows(
     `SELECT target_id AS "userId", sort_key AS cursor,
-       (SELECT card FROM member_cards WHERE user_id = target_id) AS member
+       (SELECT redact_card(card) FROM member_cards WHERE user_id = target_id) AS member
      FROM separations
      WHERE owner_id = $1 AND kind = 'block' AND target_id = original_target_id AND sort_key < $2
      ORDER BY sort_key DESC LIMIT ${PAGE_QUERY_LIMIT}`,
@@ -42,13 +42,13 @@ export function selectBlockPage(client, ownerId, cursor) {
   )
 }
 
-/** Copies the separations by and against `predecessorIds` to the new account `userId`. */
+/** Moves the separations by `predecessorIds` to their new account, and copies those against them. */
 export function inheritSeparations(client, { userId, predecessorIds }) {
   return client.queryRows(
-    `INSERT INTO separations (owner_id, target_id, original_target_id, kind)
-     SELECT owner_id, $1::uuid, original_target_id, kind FROM separations WHERE target_id = ANY($2)
-     UNION
-     SELECT $1, target_id, original_target_id, kind FROM separations WHERE owner_id = ANY($2)`,
+    `WITH moved AS (UPDATE separations SET owner_id = $1 WHERE owner_id = ANY($2))
+     INSERT INTO separations (owner_id, target_id, original_target_id, kind)
+     SELECT DISTINCT owner_id, $1::uuid, original_target_id, kind
+     FROM separations WHERE target_id = ANY($2)`,
     [userId, predecessorIds],
   )
 }
