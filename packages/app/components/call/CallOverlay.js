@@ -1,5 +1,5 @@
 import { getFirstName } from '@demitasse/core'
-import { useBackButton } from '@demitasse/platform'
+import { useBackButton, useUnloadConfirmation } from '@demitasse/platform'
 import { useState } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -35,6 +35,7 @@ export function CallOverlay({ call, event, roomStatus, onPanelHeightChange, ...c
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false)
   const missingPictureText = describeMissingPicture(call, roomStatus)
   useBackButton(() => setIsConfirmingEnd(true))
+  useUnloadConfirmation(true)
   // Loaded now so that Feedback opens complete.
   useApiQuery('getCall', { params: { id: call.callId } }, { enabled: call.state === 'live' })
 

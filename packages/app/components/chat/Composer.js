@@ -1,3 +1,4 @@
+import { useUnloadConfirmation } from '@demitasse/platform'
 import { messageInput } from '@demitasse/protocol'
 import { View } from 'react-native'
 import { useDispatch, useSelector } from 'react-redux'
@@ -14,6 +15,7 @@ export function Composer({ threadId }) {
   const { data: body, error } = messageInput.shape.body.safeParse(draft)
   const issue = draft.trim() === '' ? null : error?.issues[0]
   const setDraft = (text) => dispatch(draftChanged({ threadId, text }))
+  useUnloadConfirmation(draft !== '')
 
   function sendMessage() {
     dispatch(messageQueued({ threadId, senderId: user.id, body }))

@@ -1,3 +1,4 @@
+import { useUnloadConfirmation } from '@demitasse/platform'
 import { useNavigation, usePreventRemove } from '@react-navigation/native'
 import { useEffect, useEffectEvent, useState } from 'react'
 
@@ -25,9 +26,9 @@ export function FormScreen({
   const [blockedAction, setBlockedAction] = useState(null)
   const { isDirty, errors } = form.formState
   const canLeave = screenProps.hasBackButton !== false
-  usePreventRemove(canLeave && isDirty && !mutation.isSuccess, ({ data }) =>
-    setBlockedAction(data.action),
-  )
+  const hasUnsavedChanges = isDirty && !mutation.isSuccess
+  useUnloadConfirmation(hasUnsavedChanges)
+  usePreventRemove(canLeave && hasUnsavedChanges, ({ data }) => setBlockedAction(data.action))
 
   const handleSaved = useEffectEvent(() => onSaved?.(mutation.data))
   useEffect(() => {

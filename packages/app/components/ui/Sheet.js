@@ -3,6 +3,8 @@ import { createContext, useContext, useImperativeHandle, useRef } from 'react'
 import { Modal, Pressable, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { usePressHandler } from '@/lib/use-press-handler'
+
 import { IconButton } from './IconButton'
 import { Text } from './Text'
 
@@ -34,13 +36,14 @@ export function SheetGroup({ label, children }) {
 
 function SheetPanel({ title, onClose, footer, children }) {
   const insets = useSafeAreaInsets()
+  const handleBackdropPress = usePressHandler(onClose)
   useImperativeHandle(useContext(CloseHandlerContext), () => onClose)
   return (
     <View className="flex-1 justify-end md:justify-center" style={{ paddingTop: insets.top + 24 }}>
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={onClose}
+        onPress={handleBackdropPress}
         className="absolute inset-0 bg-background/80"
       />
       <View

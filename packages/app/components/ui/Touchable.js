@@ -1,7 +1,11 @@
 import { Pressable } from 'react-native'
 
+import { usePressHandler } from '@/lib/use-press-handler'
+
 /** A Pressable that dims while pressed and calls `onPress` with no arguments. */
 export function Touchable({ role = 'button', onPress, className = '', ...props }) {
+  const handlePress = usePressHandler(onPress)
+
   // React Native for Web activates only buttons with the space bar.
   function handleKeyDown(event) {
     if (event.key !== ' ' || role === 'button' || props.disabled) return
@@ -12,7 +16,7 @@ export function Touchable({ role = 'button', onPress, className = '', ...props }
   return (
     <Pressable
       role={role}
-      onPress={() => onPress()}
+      onPress={handlePress}
       onKeyDown={handleKeyDown}
       className={`active:opacity-70 ${className}`}
       {...props}

@@ -57,7 +57,7 @@ export function renderApp({
 }
 
 export async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }))
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }), { nativeEvent: {} })
 }
 
 export const getRoomFrameProps = () =>
