@@ -116,6 +116,8 @@ test('Inbox, Directory and chapter screens', async ({ server, openApp }) => {
   const [amara] = await signInDemoMembers(server, ['amara'])
   const page = await openApp(amara, { path: '/inbox' })
   await auditWhenShown(page, 'requests', 'Mei Tanaka')
+  await openTab(page, 'Notifications')
+  await auditChildScreens(page, [[/You met Mei/, 'profile-met', 'Send connection request']])
   for (const [tab, text] of Object.entries({
     Messages: 'a pilot',
     Notifications: 'You met',
@@ -177,12 +179,14 @@ test('long and non-Latin text, through an event', async ({ server, openApp }) =>
   await pressButton(page, 'Back')
   await auditWhenShown(page, 'home-long-text', '6 rounds')
   await pressButton(page, /6 rounds/)
+  await auditChildScreens(page, [[/Hosting chapter/, 'chapter-long-text', '2 members']])
   await pressButton(page, 'Join event')
   await auditWhenShown(page, 'event-lobby', 'Mic works')
 
   await attendEveryRound(server, members[1], event)
   await startEventsNow(server)
   await expectText(page, 'Round 1 of 6')
+  for (const name of ['Mute', 'Camera off']) await pressButton(page, name)
   await server.queryRows(
     "UPDATE calls SET state = 'live', started_at = now(), ends_at = now(), due_at = now() WHERE state = 'pending'",
   )
@@ -204,6 +208,10 @@ test('not-found and no-credit states', async ({ server, openApp }) => {
   await auditWhenShown(page, 'not-found', 'Nothing here')
   await pressButton(page, 'Open Demitasse')
   await auditWhenShown(page, 'home-no-credits', 'no credits left')
+  for (const name of ['chapter', 'profile']) {
+    await page.goto(`/app/${name}/unknown`)
+    await auditWhenShown(page, `${name}-refused`, 'Not available')
+  }
 })
 
 test('invite, refusal and alert states', async ({ server, openApp, openNewMember }) => {

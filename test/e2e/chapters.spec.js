@@ -46,6 +46,29 @@ test("Start on a chapter searches that chapter's pool", async ({ server, openApp
   await expect.poll(() => countRows(server, `queue_entries WHERE chapter_id = '${id}'`)).toBe(1)
 })
 
+test('a double click on Approve does not also approve the next request', async ({
+  server,
+  openApp,
+}) => {
+  const [owner, ...requesters] = await server.createMembers(3)
+  const chapter = await createChapter([owner])
+  for (const { api } of requesters) await api.createJoinRequest({ body: chapter })
+  const page = await openApp(owner, { path: `/chapter/${chapter.id}` })
+  await getButton(page, 'Approve').first().click()
+  await expect(getButton(page, 'Approve')).toHaveCount(1)
+
+  await page.mouse.down({ clickCount: 2 })
+  await page.mouse.up({ clickCount: 2 })
+
+  await pressButton(page, 'Decline')
+  await expect.poll(() => countRows(server, "join_requests WHERE state = 'declined'")).toBe(1)
+})
+
+test('a truncated invite link says that it does not work', async ({ openNewMember }) => {
+  const { page } = await openNewMember({}, { path: '/join/h83zwvmk' })
+  await expectText(page, 'This invite link no longer works')
+})
+
 test('a member leaves a chapter', async ({ server, openApp }) => {
   const members = await server.createMembers(2)
   await createChapter(members)

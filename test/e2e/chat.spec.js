@@ -1,4 +1,4 @@
-import { createConnection, sendMessage } from '../../dev/lib/member-flows.js'
+import { completeCall, createConnection, sendMessage } from '../../dev/lib/member-flows.js'
 import {
   expectHeading,
   expectText,
@@ -185,4 +185,49 @@ test('a member blocked from Chat is unblocked from Settings', async ({ server, o
 
   await openTab(page, 'Directory')
   await expectText(page, 'Bén Ito')
+})
+
+test('blocking from a chat opened through Directory returns to Directory', async ({
+  server,
+  openApp,
+}) => {
+  const { ann } = await createThread(server)
+  const page = await openApp(ann, { path: '/directory' })
+
+  for (const name of [/Bén Ito/, 'Message', 'More options', 'Block', 'Block member']) {
+    await pressButton(page, name)
+  }
+
+  await expectHeading(page, 'No connections yet')
+})
+
+test('a thread that is first opened offline shows its last message', async ({
+  server,
+  openApp,
+}) => {
+  const { ann, ben, threadId } = await createThread(server)
+  await sendMessage(ben, threadId, 'See you at noon')
+  const { page, goOffline } = await openWithNetworkSwitch(openApp, ann, { path: '/inbox/messages' })
+  await expectText(page, 'See you at noon')
+  await goOffline()
+
+  await pressButton(page, /Bén Ito/)
+
+  await expectHeading(page, 'Bén Ito')
+  await expectText(page, 'See you at noon')
+})
+
+test('a request left out of Feedback is sent from the match notification', async ({
+  server,
+  openApp,
+}) => {
+  const [ann, ben] = await server.createMembers(2)
+  await completeCall(server.url, [ann, ben])
+  await ann.sendEvent('activity:dismiss')
+  const page = await openApp(ann, { path: '/inbox/notifications' })
+
+  for (const name of [/You met/, 'Send connection request']) await pressButton(page, name)
+
+  await expectText(page, 'Connection request sent')
+  expect((await ben.api.listConnectionRequests()).items).toHaveLength(1)
 })

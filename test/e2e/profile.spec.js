@@ -65,6 +65,38 @@ test('a link with another scheme is refused beside its field', async ({ openNewM
   await expect(getTextbox(page, 'Link 2')).toHaveAttribute('aria-invalid', 'true')
 })
 
+test('a language that was typed but not added is saved', async ({ openNewMember }) => {
+  const member = await openNewMember({}, EDIT_PROFILE)
+  await fillTextbox(member.page, 'Languages', ' english')
+
+  await pressButton(member.page, 'Save')
+
+  await expect.poll(() => getProfile(member)).toMatchObject({ languages: ['en'] })
+})
+
+test('an ambiguous language is refused beside its field', async ({ openNewMember }) => {
+  const { page } = await openNewMember({}, EDIT_PROFILE)
+  await fillTextbox(page, 'Languages', 'Slov')
+
+  await pressButton(page, 'Save')
+
+  await expectText(page, 'Pick a language from the list.')
+})
+
+test('reloading a changed form asks first', async ({ openNewMember }) => {
+  const { page } = await openNewMember({}, EDIT_PROFILE)
+  await getTextbox(page, 'Role').pressSequentially('Unsaved')
+  const dialogTypes = []
+  page.on('dialog', (dialog) => {
+    dialogTypes.push(dialog.type())
+    return dialog.accept()
+  })
+
+  await page.reload()
+
+  expect(dialogTypes).toEqual(['beforeunload'])
+})
+
 test('leaving a changed form asks first', async ({ openNewMember }) => {
   const { page } = await openNewMember({}, { path: '/settings' })
   await pressButton(page, /Edit profile/)

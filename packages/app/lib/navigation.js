@@ -6,6 +6,12 @@ export function goBack() {
   else router.replace('/')
 }
 
+/** Closes every screen above the tabs. */
+export function returnToTabs() {
+  if (router.canDismiss()) router.dismissAll()
+  else router.replace('/')
+}
+
 /** Closes every screen above the tabs and selects the tab at `path`. */
 export function goToTab(path) {
   if (router.canDismiss()) router.dismissTo(path)

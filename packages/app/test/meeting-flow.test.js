@@ -1,9 +1,12 @@
+import { ApiError } from '@demitasse/protocol'
 import { notificationAsync } from 'expo-haptics'
-import { act, screen, waitFor } from 'expo-router/testing-library'
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library'
 import { AppState, BackHandler, Linking } from 'react-native'
 
 import { attendance, entry, getTimeAfter, liveCall, match } from './support/records'
 import { getRoomFrameProps, pressControl, renderApp } from './support/render-app'
+
+const liveEvent = { ...attendance, state: 'live', round: 1, seat: 'paired' }
 
 const expectControls = (controls) =>
   waitFor(() => expect(getRoomFrameProps().controls).toMatchObject(controls))
@@ -133,12 +136,46 @@ test('reconnecting adds no socket listeners', async () => {
   expect(countListeners()).toEqual(initialCounts)
 })
 
+test('a double tap does not press the button that appears under it', async () => {
+  await renderLiveCall()
+  const buildTap = (timestamp) => ({ nativeEvent: { pageX: 300, pageY: 700, timestamp } })
+
+  fireEvent.press(screen.getByRole('button', { name: 'Report' }), buildTap(1000))
+  fireEvent.press(screen.getByRole('button', { name: 'Close' }), buildTap(1200))
+
+  expect(screen.getByText('What happened?')).toBeOnTheScreen()
+})
+
+test('Feedback closes without an error when the partner is no longer available', async () => {
+  const { socket } = renderApp({
+    activity: { call: { ...liveCall, state: 'ended' } },
+    responses: { createConnectionRequest: new ApiError('member_unavailable') },
+  })
+  await pressControl(/Send connection request/, 'switch')
+
+  await pressControl('Done')
+
+  await waitFor(() => expect(socket.sentEventNames).toContain('activity:dismiss'))
+})
+
+test('a member who muted in a round can unmute in the break', async () => {
+  const { socket } = renderApp({ activity: { event: liveEvent, call: liveCall } })
+  await pressControl('Mute')
+  act(() => socket.receiveEvent('call:ended', { ...liveCall, state: 'ended' }))
+  await screen.findByText('You are muted')
+
+  await pressControl('Turn on')
+
+  await expectControls({ isMicrophoneOn: true })
+})
+
 describe('with a report form open when the next event round starts', () => {
   const nextMatch = { ...match, callId: entry.id, eventId: attendance.id, round: 2 }
 
   beforeEach(async () => {
-    const event = { ...attendance, state: 'live', round: 1, seat: 'paired' }
-    const { socket } = renderApp({ activity: { event, call: { ...liveCall, state: 'ended' } } })
+    const { socket } = renderApp({
+      activity: { event: liveEvent, call: { ...liveCall, state: 'ended' } },
+    })
     await pressControl('Report')
     act(() => socket.receiveEvent('queue:matched', nextMatch))
   })

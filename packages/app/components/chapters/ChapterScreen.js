@@ -7,6 +7,8 @@ import { formatCount } from '@/lib/format'
 import { ChapterDetails } from './ChapterDetails'
 import { LeaveChapterButton } from './LeaveChapterButton'
 
+const REFUSAL_MESSAGE = 'You are not a member of this chapter, and have no open request to join it.'
+
 function PendingNotice({ chapter }) {
   return (
     <ScrollContent isCentered>
@@ -27,10 +29,11 @@ export function ChapterScreen() {
   return (
     <Screen
       title={chapter?.name ?? 'Chapter'}
+      titleLineLimit={3}
       caption={isMember && formatCount(chapter.memberIds.length, 'member')}
       action={isMember && <LeaveChapterButton chapter={chapter} />}
     >
-      <QueryContent query={query}>
+      <QueryContent query={query} refusalMessage={REFUSAL_MESSAGE}>
         {() =>
           isMember ? <ChapterDetails chapter={chapter} /> : <PendingNotice chapter={chapter} />
         }

@@ -1,3 +1,4 @@
+import { ApiError } from '@demitasse/protocol'
 import { Redirect, useLocalSearchParams } from 'expo-router'
 import { useEffect } from 'react'
 import { useDispatch } from 'react-redux'
@@ -6,6 +7,8 @@ import { QueryContent, Screen } from '@/components/ui'
 import { useApiMutation } from '@/lib/api/hooks'
 import { getStartPath, useAccount } from '@/lib/session/account'
 import { pendingInviteChanged } from '@/lib/session/slice'
+
+const REFUSAL_MESSAGE = new ApiError('invalid_invite').message
 
 /** The target of an invite link. Before sign-in it stores the code, and MainTabs reopens it. */
 export function InviteScreen() {
@@ -24,7 +27,10 @@ export function InviteScreen() {
   if (stage !== 'member') return <Redirect href={getStartPath(stage)} />
   return (
     <Screen title="Chapter invite">
-      <QueryContent query={{ data, error, refetch: () => mutate(variables) }}>
+      <QueryContent
+        query={{ data, error, refetch: () => mutate(variables) }}
+        refusalMessage={REFUSAL_MESSAGE}
+      >
         {({ chapterId }) => <Redirect href={`/chapter/${chapterId}`} />}
       </QueryContent>
     </Screen>

@@ -15,7 +15,7 @@ import { useApiList, useApiMutation } from '@/lib/api/hooks'
 import { isRefusal } from '@/lib/api/query-client'
 import { selectPhase } from '@/lib/meeting/selectors'
 import { selectOutbox } from '@/lib/outbox/slice'
-import { selectIsOnline } from '@/lib/realtime/slice'
+import { selectIsOffline, selectIsOnline } from '@/lib/realtime/slice'
 import { useAccount } from '@/lib/session/account'
 
 import { MessageBubble } from './MessageBubble'
@@ -33,10 +33,19 @@ function useReadReceipt(threadId, sequence) {
   }, [isReading, markRead, sequence, threadId])
 }
 
+/** The thread's last message as Inbox cached it, for a thread that is first opened offline. */
+function useCachedMessages(threadId) {
+  const threads = useApiList('listThreads', undefined, { enabled: false }).data ?? []
+  return threads.filter(({ id }) => id === threadId).map((thread) => thread.lastMessage)
+}
+
 export function MessageList({ threadId }) {
   const { user } = useAccount()
   const query = useApiList('listMessages', { params: { id: threadId } })
-  const storedMessages = isRefusal(query.error) ? [] : (query.data ?? [])
+  const cachedMessages = useCachedMessages(threadId)
+  const isOffline = useSelector(selectIsOffline)
+  const fallbackMessages = isOffline ? cachedMessages : []
+  const storedMessages = isRefusal(query.error) ? [] : (query.data ?? fallbackMessages)
   const isOwn = (message) => message.senderId === user.id
   useReadReceipt(
     threadId,

@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux'
 
 import { BreakFeedback } from '@/components/feedback/BreakFeedback'
 import { DeviceChips } from '@/components/meeting/DeviceChips'
+import { DevicesOffRow } from '@/components/meeting/DevicesOffRow'
 import { describeFailedCall } from '@/components/meeting/NoShowScreen'
 import { StageBody } from '@/components/meeting/StageBody'
 import { Button, ChipGroup, Clock, ConfirmSheet, LiveText, Text } from '@/components/ui'
@@ -44,12 +45,13 @@ function NextStepClock({ event: { round, rounds, nextRoundAt, roundEndsAt } }) {
 }
 
 /** Event live between calls: the lobby, a round spent sitting out, and the break. */
-export function EventLobby({ event, call, roomStatus, onReport }) {
+export function EventLobby({ event, call, roomStatus, devices, onDevicesChange, onReport }) {
   const { leaveMeeting } = useMeetingActions()
   const isOffline = useSelector(selectIsOffline)
   const [isConfirmingExit, setIsConfirmingExit] = useState(false)
   const confirmExit = () => setIsConfirmingExit(true)
   const hasFeedback = call?.state === 'ended'
+  const areDevicesOn = devices.isCameraOn && devices.isMicrophoneOn
   useBackButton(confirmExit)
 
   return (
@@ -77,9 +79,9 @@ export function EventLobby({ event, call, roomStatus, onReport }) {
           {describeWait({ event, call, isOffline })}
         </LiveText>
       )}
-      {hasFeedback ? (
-        <BreakFeedback key={call.callId} call={call} onReport={onReport} />
-      ) : (
+      {!areDevicesOn && <DevicesOffRow devices={devices} onDevicesChange={onDevicesChange} />}
+      {hasFeedback && <BreakFeedback key={call.callId} call={call} onReport={onReport} />}
+      {!hasFeedback && areDevicesOn && (
         <ChipGroup isCentered>
           <DeviceChips roomStatus={roomStatus} />
         </ChipGroup>

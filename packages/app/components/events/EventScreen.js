@@ -79,7 +79,7 @@ function EventDetails({ event }) {
         caption="Hosting chapter"
         onPress={() => router.push(`/chapter/${event.chapterId}`)}
       />
-      {isClosed && <MetMembers eventId={event.id} />}
+      {event.state !== 'scheduled' && <MetMembers eventId={event.id} />}
       {!isClosed && event.ownerId === user.id && (
         <ConfirmButton
           label="Cancel event"

@@ -39,7 +39,7 @@ export function MetMembers({ eventId }) {
             items.map((item) => <MetMemberRow key={item.callId} {...item} />)
           ) : (
             <Text variant="detail" color="muted">
-              You had no calls at this event.
+              You have had no calls at this event.
             </Text>
           )
         }

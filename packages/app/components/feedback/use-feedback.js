@@ -6,8 +6,8 @@ import { useApiQuery } from '@/lib/api/hooks'
 import { invalidateTopics } from '@/lib/api/query-client'
 import { useRuntime } from '@/lib/runtime-context'
 
-// Refusals that leave the member with what they asked for.
-const SATISFIED_CODES = ['already_requested', 'already_connected']
+// Refusals that are not shown: nothing is left to do, or the reason could reveal a report.
+const IGNORED_CODES = ['already_requested', 'already_connected', 'member_unavailable']
 
 /** The feedback draft for a call. Submitting an untouched draft sends nothing. */
 export function useFeedback(callId, { onSubmitted }) {
@@ -20,7 +20,7 @@ export function useFeedback(callId, { onSubmitted }) {
     try {
       await api.createConnectionRequest({ body: { callId } })
     } catch (error) {
-      if (!SATISFIED_CODES.includes(error.code)) throw error
+      if (!IGNORED_CODES.includes(error.code)) throw error
     } finally {
       invalidateTopics(queryClient, ['connections'])
     }

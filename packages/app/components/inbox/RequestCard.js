@@ -6,8 +6,9 @@ import { useApiMutation } from '@/lib/api/hooks'
 
 /** A connection or join request. `kind` is `{acceptRoute, declineRoute, acceptLabel, topic}`. */
 export function RequestCard({ kind, member, params, onReport }) {
-  const acceptance = useApiMutation(kind.acceptRoute, { invalidates: [kind.topic] })
-  const refusal = useApiMutation(kind.declineRoute, { invalidates: [kind.topic] })
+  const invalidates = [kind.topic, 'notifications']
+  const acceptance = useApiMutation(kind.acceptRoute, { invalidates })
+  const refusal = useApiMutation(kind.declineRoute, { invalidates })
   return (
     <Card>
       <MemberRow member={member} surface="none" />

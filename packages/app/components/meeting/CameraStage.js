@@ -29,11 +29,9 @@ export function CameraStage({ meeting, isPaused, isCallHeld, onReport }) {
       meeting={displayedMeeting}
       roomStatus={roomStatus}
       onReport={onReport}
-      callProps={{
-        devices,
-        onDevicesChange: setDevices,
-        onPanelHeightChange: setPreviewBottomOffset,
-      }}
+      onPanelHeightChange={setPreviewBottomOffset}
+      devices={devices}
+      onDevicesChange={setDevices}
     >
       <RoomFrame
         origin={apiUrl}

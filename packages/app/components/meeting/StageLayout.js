@@ -22,7 +22,14 @@ function usePreviewSize({ phase, call }) {
  * The layout of the phases that use the camera. `children`, the room frame, keeps its position in
  * the tree while it grows from the round self-preview to the full-screen call, so it never reloads.
  */
-export function StageLayout({ meeting, roomStatus, onReport, callProps, children }) {
+export function StageLayout({
+  meeting,
+  roomStatus,
+  onReport,
+  onPanelHeightChange,
+  children,
+  ...deviceProps
+}) {
   const { phase, entry, call, event } = meeting
   const insets = useSafeAreaInsets()
   const previewSize = usePreviewSize(meeting)
@@ -60,7 +67,13 @@ export function StageLayout({ meeting, roomStatus, onReport, callProps, children
       {phase === 'preparing' && <PermissionPrompt />}
       {phase === 'searching' && <SearchDetails entry={entry} roomStatus={roomStatus} />}
       {phase === 'event_lobby' && (
-        <EventLobby event={event} call={call} roomStatus={roomStatus} onReport={onReport} />
+        <EventLobby
+          event={event}
+          call={call}
+          roomStatus={roomStatus}
+          onReport={onReport}
+          {...deviceProps}
+        />
       )}
       {isInCall && (
         <CallOverlay
@@ -69,7 +82,8 @@ export function StageLayout({ meeting, roomStatus, onReport, callProps, children
           event={event}
           roomStatus={roomStatus}
           onReport={onReport}
-          {...callProps}
+          onPanelHeightChange={onPanelHeightChange}
+          {...deviceProps}
         />
       )}
     </View>

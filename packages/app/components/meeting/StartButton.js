@@ -3,9 +3,12 @@ import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
 import { Button, LiveText } from '@/components/ui'
+import { useApiQuery } from '@/lib/api/hooks'
 import { useMeetingActions } from '@/lib/meeting/use-meeting-actions'
 import { selectIsOffline, selectIsOnline } from '@/lib/realtime/slice'
 import { useAccount } from '@/lib/session/account'
+
+const CREDIT_POLL_INTERVAL_MS = 10_000
 
 /** Starts a search in the pool of `chapterId`, or says why it cannot. */
 export function StartButton({ chapterId = null, label = 'Start Speed Coffee', icon = 'video' }) {
@@ -14,6 +17,11 @@ export function StartButton({ chapterId = null, label = 'Start Speed Coffee', ic
   const isOnline = useSelector(selectIsOnline)
   const isOffline = useSelector(selectIsOffline)
   const hasCredits = user.credits > 0
+  // Staff grant credits in the database, which sends no event.
+  useApiQuery('getAccount', undefined, {
+    enabled: !hasCredits,
+    refetchInterval: CREDIT_POLL_INTERVAL_MS,
+  })
 
   function openSupport() {
     leaveMeeting()

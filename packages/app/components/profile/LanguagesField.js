@@ -1,4 +1,4 @@
-import { getLanguageName, LIMITS, searchLanguages } from '@demitasse/core'
+import { foldText, getLanguageName, LIMITS, searchLanguages } from '@demitasse/core'
 import { useState } from 'react'
 import { useController } from 'react-hook-form'
 
@@ -8,10 +8,17 @@ import { RemovableChips } from './RemovableChips'
 
 const SUGGESTION_COUNT = 4
 
+/** The code that `query` names unambiguously, or else an empty code, which fails validation. */
+function resolveLanguage(query) {
+  const codes = searchLanguages(query)
+  if (codes.length === 1) return codes[0]
+  return codes.find((code) => foldText(getLanguageName(code)) === foldText(query)) ?? ''
+}
+
+/** The form's value includes the text still in the input, so Save never drops it. */
 export function LanguagesField({ form }) {
-  const {
-    field: { value: languages, onChange },
-  } = useController({ control: form.control, name: 'languages' })
+  const { field, fieldState } = useController({ control: form.control, name: 'languages' })
+  const [languages, setLanguages] = useState(field.value)
   const [query, setQuery] = useState('')
   const hasQuery = query.trim() !== ''
   const suggestions = hasQuery
@@ -20,16 +27,27 @@ export function LanguagesField({ form }) {
         .slice(0, SUGGESTION_COUNT)
     : []
   const error =
-    hasQuery && suggestions.length === 0 ? { message: 'No other language has that name.' } : null
+    hasQuery && suggestions.length === 0
+      ? { message: 'No other language has that name.' }
+      : [fieldState.error].flat().find(Boolean)
 
-  function addLanguage(code) {
-    onChange([...languages, code])
-    setQuery('')
+  function updateValue(nextLanguages, nextQuery) {
+    setLanguages(nextLanguages)
+    setQuery(nextQuery)
+    field.onChange(
+      nextQuery.trim() ? [...nextLanguages, resolveLanguage(nextQuery)] : nextLanguages,
+    )
   }
+
+  const addLanguage = (code) => updateValue([...languages, code], '')
 
   return (
     <Field label="Languages" note={`${languages.length}/${LIMITS.languageCount}`} error={error}>
-      <RemovableChips values={languages} getLabel={getLanguageName} onChange={onChange} />
+      <RemovableChips
+        values={languages}
+        getLabel={getLanguageName}
+        onChange={(nextLanguages) => updateValue(nextLanguages, query)}
+      />
       {/* Suggestions sit above the input, where the keyboard cannot cover them. */}
       {suggestions.length > 0 && (
         <ChipGroup>
@@ -50,7 +68,7 @@ export function LanguagesField({ form }) {
           placeholder="Search by name"
           autoCorrect={false}
           value={query}
-          onChangeText={setQuery}
+          onChangeText={(text) => updateValue(languages, text)}
           onSubmitEditing={() => suggestions[0] && addLanguage(suggestions[0])}
         />
       )}

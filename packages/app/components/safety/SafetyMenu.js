@@ -4,11 +4,11 @@ import { useState } from 'react'
 import { ConfirmSheet, IconButton, ListRow, Sheet, SheetGroup } from '@/components/ui'
 import { useApiMutation } from '@/lib/api/hooks'
 import { getShortName } from '@/lib/format'
-import { goBack } from '@/lib/navigation'
+import { returnToTabs } from '@/lib/navigation'
 
 import { ReportSheet } from './ReportSheet'
 
-/** The header menu of a screen about one member. A report or block leaves that screen. */
+/** The header menu of a screen about one member. A report or block returns to the tabs. */
 export function SafetyMenu({ member, hasProfileLink }) {
   const [openSheet, setOpenSheet] = useState(null)
   const block = useApiMutation('blockMember', { onSuccess: leaveScreen })
@@ -17,7 +17,7 @@ export function SafetyMenu({ member, hasProfileLink }) {
 
   function leaveScreen() {
     setOpenSheet(null)
-    goBack()
+    returnToTabs()
   }
 
   function openProfile() {

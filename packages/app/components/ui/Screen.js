@@ -23,7 +23,7 @@ function OfflineBar() {
   )
 }
 
-function Header({ title, caption, action, hasBackButton }) {
+function Header({ title, titleLineLimit = 1, caption, action, hasBackButton }) {
   return (
     <View className="border-b border-line">
       <View
@@ -33,7 +33,11 @@ function Header({ title, caption, action, hasBackButton }) {
           <IconButton icon="arrow-left" label="Back" onPress={goBack} className="-ml-3" />
         )}
         <View className="flex-1 pr-1">
-          <Text role="heading" variant={hasBackButton ? 'headline' : 'title'} numberOfLines={1}>
+          <Text
+            role="heading"
+            variant={hasBackButton ? 'headline' : 'title'}
+            numberOfLines={titleLineLimit}
+          >
             {title}
           </Text>
           {Boolean(caption) && (

@@ -3,7 +3,7 @@ import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query'
 
 import { useRuntime } from '@/lib/runtime-context'
 
-import { getQueryKey, invalidateTopics } from './query-client'
+import { getQueryKey, invalidateTopics, isRefusal } from './query-client'
 
 function flattenPages({ pages }) {
   return pages.flatMap((page) => page.items)
@@ -37,7 +37,11 @@ export function useApiMutation(routeName, { invalidates = [], onSuccess, onError
   const { api, queryClient } = useRuntime()
   return useMutation({
     mutationFn: (input) => api[routeName](input),
-    onError,
+    onError(error) {
+      // A refusal often means that the screen was out of date.
+      if (isRefusal(error)) invalidateTopics(queryClient, invalidates)
+      onError?.(error)
+    },
     onSuccess: (data) =>
       Promise.all([onSuccess?.(data), invalidateTopics(queryClient, invalidates)]),
   })

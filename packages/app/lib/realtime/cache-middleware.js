@@ -15,7 +15,8 @@ const TOPICS_BY_NOTIFICATION_TYPE = {
 export function createCacheMiddleware({ persister, queryClient }) {
   const handlers = {
     [getServerEventType('data:changed')]: ({ topics }) => invalidateTopics(queryClient, topics),
-    [getServerEventType('call:ended')]: () => invalidateTopics(queryClient, ['account']),
+    [getServerEventType('call:ended')]: () =>
+      invalidateTopics(queryClient, ['account', 'connections']),
     [getServerEventType('watch:alert')]: () => invalidateTopics(queryClient, ['watch']),
     [getServerEventType('notification:new')]: ({ type }) =>
       invalidateTopics(queryClient, [
