@@ -1,4 +1,3 @@
-import { memo } from 'react'
 import { View } from 'react-native'
 
 import { Icon, Text, Touchable } from '@/components/ui'
@@ -23,12 +22,7 @@ function ControlButton({ icon, label, appearance = 'normal', onPress }) {
   )
 }
 
-export const CallControls = memo(function CallControls({
-  devices,
-  onDevicesChange,
-  onReport,
-  onEnd,
-}) {
+export function CallControls({ devices, onDevicesChange, onReport, onEnd }) {
   const { isMicrophoneOn, isCameraOn } = devices
   return (
     <View className="flex-row">
@@ -48,4 +42,4 @@ export const CallControls = memo(function CallControls({
       <ControlButton icon="phone-off" label="End" appearance="danger" onPress={onEnd} />
     </View>
   )
-})
+}

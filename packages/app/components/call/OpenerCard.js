@@ -1,5 +1,4 @@
 import { canShareLanguage, findSharedValues, getLanguageName, getOpener } from '@demitasse/core'
-import { memo } from 'react'
 import { View } from 'react-native'
 
 import { IconCircle, Text } from '@/components/ui'
@@ -19,7 +18,7 @@ function describeCommonGround(profile, partner) {
   )
 }
 
-export const OpenerCard = memo(function OpenerCard({ partner }) {
+export function OpenerCard({ partner }) {
   const { profile } = useAccount()
   return (
     <View className="flex-row items-center gap-3 rounded-card bg-background/90 p-3">
@@ -34,4 +33,4 @@ export const OpenerCard = memo(function OpenerCard({ partner }) {
       </View>
     </View>
   )
-})
+}

@@ -1,5 +1,4 @@
 import { isGoodFit, TIMINGS } from '@demitasse/core'
-import { memo } from 'react'
 import { View } from 'react-native'
 
 import { FocusChip } from '@/components/focus/FocusChip'
@@ -25,7 +24,7 @@ function Countdown({ call }) {
   )
 }
 
-export const PartnerHeader = memo(function PartnerHeader({ call, event }) {
+export function PartnerHeader({ call, event }) {
   const { profile } = useAccount()
   const { partner } = call
   return (
@@ -47,4 +46,4 @@ export const PartnerHeader = memo(function PartnerHeader({ call, event }) {
       </ChipGroup>
     </>
   )
-})
+}

@@ -1,10 +1,9 @@
 import { COLORS } from '@demitasse/core'
-import { memo } from 'react'
 import { View } from 'react-native'
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
 
 /** A gradient that fills its parent, darkest at `edge`, to keep text readable over video. */
-export const Scrim = memo(function Scrim({ edge }) {
+export function Scrim({ edge }) {
   const gradientId = `scrim-${edge}`
   const [startY, endY] = edge === 'top' ? [0, 1] : [1, 0]
   return (
@@ -21,4 +20,4 @@ export const Scrim = memo(function Scrim({ edge }) {
       </Svg>
     </View>
   )
-})
+}

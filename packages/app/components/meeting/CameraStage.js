@@ -1,5 +1,5 @@
 import { RoomFrame, useKeepAwake } from '@demitasse/platform'
-import { useDeferredValue, useState } from 'react'
+import { useState } from 'react'
 
 import { isCameraPhase } from '@/lib/meeting/selectors'
 import { useRoomStatus } from '@/lib/meeting/use-room-status'
@@ -20,13 +20,11 @@ export function CameraStage({ meeting, isPaused, isCallHeld, onReport }) {
     startStep,
     isWaiting: isCapturing && !isInCall,
   })
-  // The frame receives `roomUrl` first and joins the room while the Call screen renders.
-  const displayedMeeting = useDeferredValue(meeting)
   useKeepAwake()
 
   return (
     <StageLayout
-      meeting={displayedMeeting}
+      meeting={meeting}
       roomStatus={roomStatus}
       onReport={onReport}
       onPanelHeightChange={setPreviewBottomOffset}

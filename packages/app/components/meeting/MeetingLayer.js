@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react'
+import { useEffect, useState } from 'react'
 import { Keyboard, View } from 'react-native'
 import { useSelector } from 'react-redux'
 
@@ -50,7 +50,7 @@ export function MeetingLayer() {
     phase === 'call' && reportedCall !== null && reportedCall.callId !== call.callId
   const isIdle = phase === 'idle'
   const PhaseScreen = SCREENS_BY_PHASE[phase]
-  const reportCall = useCallback(() => setReportedCall(call), [call])
+  const reportCall = () => setReportedCall(call)
 
   useEffect(() => {
     if (!isIdle) Keyboard.dismiss()

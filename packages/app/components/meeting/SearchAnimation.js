@@ -1,5 +1,5 @@
 import { COLORS } from '@demitasse/core'
-import { lazy, memo, Suspense } from 'react'
+import { lazy, Suspense } from 'react'
 import { View } from 'react-native'
 import Svg, { Circle } from 'react-native-svg'
 
@@ -43,11 +43,11 @@ function ProgressRing({ entry, size }) {
 }
 
 /** Pulses around the self-preview, and a ring that fills as the search runs out. */
-export const SearchAnimation = memo(function SearchAnimation({ entry, size }) {
+export function SearchAnimation({ entry, size }) {
   return (
     <View aria-hidden className="absolute" style={{ width: size, height: size }}>
       <Suspense>{entry?.state === 'waiting' && <SearchPulses size={size} />}</Suspense>
       <ProgressRing entry={entry} size={size} />
     </View>
   )
-})
+}

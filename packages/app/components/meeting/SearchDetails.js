@@ -1,6 +1,5 @@
 import { FOCUSES } from '@demitasse/core'
 import { useBackButton } from '@demitasse/platform'
-import { memo } from 'react'
 import { View } from 'react-native'
 import { useSelector } from 'react-redux'
 
@@ -38,7 +37,7 @@ function describeSearch({ isOffline, fitSeconds, focus, chapterId }) {
 }
 
 /** `entry` is null until the server has acknowledged the join. */
-export const SearchDetails = memo(function SearchDetails({ entry, roomStatus }) {
+export function SearchDetails({ entry, roomStatus }) {
   const { focus } = useAccount().profile
   const { leaveMeeting } = useMeetingActions()
   const isOffline = useSelector(selectIsOffline)
@@ -76,4 +75,4 @@ export const SearchDetails = memo(function SearchDetails({ entry, roomStatus }) 
       </View>
     </StageBody>
   )
-})
+}
