@@ -1,5 +1,11 @@
 -- Up Migration
 
+-- Aborts the transaction with the error that makes the server retry it.
+CREATE FUNCTION raise_conflict(description text) RETURNS void LANGUAGE plpgsql AS $$
+BEGIN
+  RAISE serialization_failure USING MESSAGE = description;
+END $$;
+
 CREATE TABLE server_processes (
   id uuid PRIMARY KEY,
   lease_expires_at timestamptz NOT NULL

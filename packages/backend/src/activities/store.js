@@ -1,6 +1,4 @@
 // SQL for activities. A `socketClient` is `{userId, sessionId, instanceId, socketId}`.
-import { ConcurrentUpdateError } from '../database/index.js'
-
 const SELECT_ACTIVITY = `SELECT is_busy AS "isBusy", entry_id AS "entryId", call_id AS "callId",
     event_id AS "eventId", socket_id AS "socketId"
   FROM activities WHERE user_id = $1`
@@ -13,10 +11,10 @@ export function lockActivity(transaction, userId) {
   return transaction.queryRow(`${SELECT_ACTIVITY} FOR UPDATE`, [userId])
 }
 
-/** Each item is a `socketClient` with `entryId` or `callId`. Throws if a member is already busy. */
+/** Each item is a `socketClient` with `entryId` or `callId`. A busy member causes a retry. */
 export async function startActivities(transaction, activities) {
   if (activities.length === 0) return
-  const { rowCount } = await transaction.queryRow(
+  await transaction.queryRows(
     `WITH started AS (
        INSERT INTO activities (user_id, is_busy, entry_id, call_id, session_id, instance_id, socket_id)
        SELECT "userId", true, "entryId", "callId", "sessionId", "instanceId", "socketId"
@@ -29,12 +27,9 @@ export async function startActivities(transaction, activities) {
        WHERE NOT activities.is_busy
        RETURNING 1
      )
-     SELECT count(*)::integer AS "rowCount" FROM started`,
-    [JSON.stringify(activities)],
+     SELECT raise_conflict('A joining member is already busy') FROM started HAVING count(*) < $2`,
+    [JSON.stringify(activities), activities.length],
   )
-  if (rowCount !== activities.length) {
-    throw new ConcurrentUpdateError(`Started ${rowCount} of ${activities.length} activities`)
-  }
 }
 
 /** Moves members (`{userId, callId}`) into calls and returns their `{userId, socketId}`. */

@@ -1,3 +1,4 @@
+export { throwDatabaseError } from './client.js'
 export * from './database.js'
 export * from './locks.js'
 export * from './migrate.js'

@@ -54,20 +54,29 @@ export function selectProhibitions(transaction, chapterId, joinUserIds) {
   )
 }
 
+const SELECT_MEMBERS = `SELECT member.user_id AS "userId", status, credits, card,
+    has_profile AS "hasProfile", coalesce(is_busy, false) AS "isBusy",
+    event_id IS NOT NULL AS "isAttendingEvent",
+    is_busy AND EXISTS (SELECT FROM connected_sockets WHERE id = socket_id) AS "isConnected",
+    $1::uuid IS NULL OR EXISTS (
+      SELECT FROM chapter_members WHERE chapter_id = $1 AND user_id = member.user_id
+    ) AS "isPoolMember"
+  FROM member_cards AS member
+  LEFT JOIN activities ON activities.user_id = member.user_id`
+
 /** What decides whether each member may search the pool, and their card. */
 export async function selectMembers(client, chapterId, userIds) {
   if (userIds.length === 0) return []
-  return client.queryRows(
-    `SELECT member.user_id AS "userId", status, credits, has_profile AS "hasProfile", card,
-       coalesce(is_busy, false) AS "isBusy", event_id IS NOT NULL AS "isAttendingEvent",
-       is_busy AND EXISTS (SELECT FROM connected_sockets WHERE id = socket_id) AS "isConnected",
-       $1::uuid IS NULL OR EXISTS (
-         SELECT FROM chapter_members WHERE chapter_id = $1 AND user_id = member.user_id
-       ) AS "isPoolMember"
-     FROM member_cards AS member
-     LEFT JOIN activities ON activities.user_id = member.user_id
-     WHERE member.user_id = ANY($2)`,
-    [chapterId, userIds],
+  return client.queryRows(`${SELECT_MEMBERS} WHERE member.user_id = ANY($2)`, [chapterId, userIds])
+}
+
+/** As `selectMembers`, and adds the member of the oldest entry, who is the likeliest partner. */
+export function selectInitialMembers(transaction, chapterId, joinUserIds) {
+  return transaction.queryRows(
+    `${SELECT_MEMBERS} WHERE member.user_id = ANY($2::uuid[] || ARRAY(
+       SELECT user_id FROM queue_entries WHERE ${IS_WAITING_IN_POOL} ORDER BY enqueued_at, id LIMIT 1
+     ))`,
+    [chapterId, joinUserIds],
   )
 }
 

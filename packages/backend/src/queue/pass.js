@@ -21,6 +21,11 @@ function serializeEntry({ id, userId, state, enqueuedAt, expiresAt, preferFitUnt
   }
 }
 
+/** True if the member of a waiting entry can be paired now. */
+function isAvailable(member) {
+  return member.isConnected && !getRefusalCode(member)
+}
+
 export function createPassRunner({ database, realtime, timings }, { calls }) {
   const { fitOverrideMs } = timings
 
@@ -55,9 +60,8 @@ export function createPassRunner({ database, realtime, timings }, { calls }) {
       .map((entry) => entry.userId)
       .filter((userId) => !pass.cardsByUserId.has(userId))
     for (const member of await store.selectMembers(pass.transaction, pass.chapterId, userIds)) {
-      if (member.isConnected && !getRefusalCode(member)) {
-        pass.cardsByUserId.set(member.userId, member.card)
-      } else pass.unavailableUserIds.add(member.userId)
+      if (isAvailable(member)) pass.cardsByUserId.set(member.userId, member.card)
+      else pass.unavailableUserIds.add(member.userId)
     }
   }
 
@@ -103,6 +107,7 @@ export function createPassRunner({ database, realtime, timings }, { calls }) {
       ),
       store.updateEntries(transaction, changedEntries, pass),
       calls.openCalls(transaction, newCalls, { now, chapterId, cardsByUserId, joinedSocketIds }),
+      transaction.commitStatements(),
     ])
   }
 
@@ -110,9 +115,9 @@ export function createPassRunner({ database, realtime, timings }, { calls }) {
   return function runPass(chapterId, joins) {
     const joinUserIds = joins.map((join) => join.socketClient.userId)
     return database.runTransaction(async (transaction) => {
-      const [now, joinMembers, storedEntries, prohibitions] = await Promise.all([
+      const [now, initialMembers, storedEntries, prohibitions] = await Promise.all([
         lockPool(transaction, chapterId),
-        store.selectMembers(transaction, chapterId, joinUserIds),
+        store.selectInitialMembers(transaction, chapterId, joinUserIds),
         store.selectWaitingEntries(transaction, chapterId, { joinUserIds, fitOverrideMs }),
         store.selectProhibitions(transaction, chapterId, joinUserIds),
       ])
@@ -120,12 +125,14 @@ export function createPassRunner({ database, realtime, timings }, { calls }) {
         transaction,
         chapterId,
         now,
-        cardsByUserId: new Map(),
+        cardsByUserId: new Map(
+          initialMembers.filter(isAvailable).map(({ userId, card }) => [userId, card]),
+        ),
         unavailableUserIds: new Set(),
       }
       const waitingEntries = storedEntries.filter((entry) => entry.expiresAt > now)
 
-      const results = admitJoins(joins, joinMembers, pass)
+      const results = admitJoins(joins, initialMembers, pass)
       const admissions = results.filter((result) => result.entry)
       const entries = [...waitingEntries, ...admissions.map(({ entry }) => entry)]
       const pairs = await findPairs(entries, createPairLookup(prohibitions), pass)
@@ -138,7 +145,7 @@ export function createPassRunner({ database, realtime, timings }, { calls }) {
       await savePass({ admissions, waitingEntries, newCalls }, pass)
 
       // A search replaces the attendance of an event, which another device may be showing.
-      const formerAttendees = joinMembers.filter((member) => member.isAttendingEvent)
+      const formerAttendees = initialMembers.filter((member) => member.isAttendingEvent)
       realtime.publishOnCommit(
         transaction,
         formerAttendees.map(({ userId }) => createUserMessage(userId, 'activity:changed')),
