@@ -4,7 +4,7 @@ import { useId } from 'react'
 let previousPress = { controlId: null, tap: {} }
 
 /** Returns false for the second half of a double tap that began on another control. */
-function acceptPress(controlId, tap = {}) {
+function acceptPress(controlId, tap) {
   if (controlId !== previousPress.controlId && isRepeatedTap(tap, previousPress.tap)) return false
   previousPress = { controlId, tap }
   return true
@@ -14,6 +14,7 @@ function acceptPress(controlId, tap = {}) {
 export function usePressHandler(onPress) {
   const controlId = useId()
   return (event) => {
-    if (acceptPress(controlId, event.nativeEvent)) onPress()
+    // A press by keyboard in a browser has no `nativeEvent`.
+    if (acceptPress(controlId, event.nativeEvent ?? {})) onPress()
   }
 }

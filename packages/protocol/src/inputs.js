@@ -52,12 +52,9 @@ function createListSchema(itemSchema, { maxCount, noun, getKey }) {
   return z.preprocess(checkRawCount, listSchema).default([])
 }
 
-const EMAIL_ATOM = "[\\p{L}\\p{M}\\p{N}!#$&'*+/=?^_~-]+"
-const DOMAIN_CHARACTER = '[\\p{L}\\p{M}\\p{N}-]'
-const EMAIL_PATTERN = new RegExp(
-  `^${EMAIL_ATOM}(\\.${EMAIL_ATOM})*@(${DOMAIN_CHARACTER}+\\.)+${DOMAIN_CHARACTER}{2,}$`,
-  'u',
-)
+// The lookahead refuses a dot that is first, doubled or before the @.
+const EMAIL_PATTERN =
+  /^(?!\.|.*\.[.@])[\p{L}\p{M}\p{N}.!#$&'*+/=?^_~-]+@([\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]{2,}$/u
 
 const emailSchema = z
   .string(EMAIL_MESSAGE)
