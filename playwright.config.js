@@ -2,6 +2,9 @@ import { defineConfig } from '@playwright/test'
 
 import { getChromiumOptions } from './dev/lib/chromium.js'
 
+// These run apart from `npm test`, to keep it under ten minutes on two cores.
+const EXTENDED_SPECS = '{live-updates,profile,recovery,shell}.spec.js'
+
 export default defineConfig({
   fullyParallel: true,
   workers: 3,
@@ -16,7 +19,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'app', testDir: 'test/e2e' },
+    { name: 'app', testDir: 'test/e2e', testIgnore: EXTENDED_SPECS },
+    { name: 'extended', testDir: 'test/e2e', testMatch: EXTENDED_SPECS },
     { name: 'audit', testDir: 'test/audit' },
     { name: 'relay', testDir: 'test/relay' },
   ],
