@@ -68,3 +68,7 @@ export async function meetAndBlock(owner, target) {
 export function reportMember(reporter, reported, callId) {
   return reporter.api.createReport({ body: { reportedId: reported.id, callId, reason: 'spam' } })
 }
+
+export function deleteAccount(member) {
+  return member.api.deleteAccount({ body: { confirm: 'DELETE' } })
+}

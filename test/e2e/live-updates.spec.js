@@ -3,13 +3,12 @@ import {
   completeCall,
   createChapter,
   createConnection,
+  deleteAccount,
   scheduleEvent,
 } from '../../dev/lib/member-flows.js'
 import { setCredits } from '../helpers/queries.js'
 import { expectHeading, expectText, getButton, pressButton } from './support/actions.js'
 import { expect, test as baseTest } from './support/fixtures.js'
-
-const deleteAccount = (member) => member.api.deleteAccount({ body: { confirm: 'DELETE' } })
 
 const test = baseTest.extend({
   /** As `openApp`, and waits until the reload that follows a connect has finished. */

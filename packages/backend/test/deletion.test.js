@@ -6,6 +6,7 @@ import {
   completeCall,
   createChapter,
   createConnection,
+  deleteAccount,
   meetAndBlock,
   reportMember,
   scheduleEvent,
@@ -20,8 +21,6 @@ import {
 import { createPhotoForm } from '../../../test/helpers/photo-form.js'
 import { countRows, suspendMember } from '../../../test/helpers/queries.js'
 import { setUpServer } from '../../../test/helpers/set-up-server.js'
-
-const deleteAccount = (member) => member.api.deleteAccount({ body: { confirm: 'DELETE' } })
 
 async function dumpAllTables(server) {
   const tables = await server.queryRows(

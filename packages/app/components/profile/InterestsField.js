@@ -5,6 +5,7 @@ import { useController } from 'react-hook-form'
 import { View } from 'react-native'
 
 import { Field, IconButton, Input } from '@/components/ui'
+import { getListError } from '@/lib/use-schema-form'
 
 import { RemovableChips } from './RemovableChips'
 
@@ -31,8 +32,7 @@ export function InterestsField({ form }) {
     else updateValue(data, '')
   }
 
-  // The error is an array when it belongs to one interest.
-  const error = [fieldState.error].flat().find(Boolean)
+  const error = getListError(fieldState)
   return (
     <Field label="Interests" note={`${chips.length}/${LIMITS.interestCount}`} error={error}>
       <RemovableChips values={chips} onChange={(nextChips) => updateValue(nextChips, draft)} />

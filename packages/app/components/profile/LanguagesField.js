@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { useController } from 'react-hook-form'
 
 import { ChipGroup, Field, Input, PressableChip } from '@/components/ui'
+import { getListError } from '@/lib/use-schema-form'
 
 import { RemovableChips } from './RemovableChips'
 
@@ -29,7 +30,7 @@ export function LanguagesField({ form }) {
   const error =
     hasQuery && suggestions.length === 0
       ? { message: 'No other language has that name.' }
-      : [fieldState.error].flat().find(Boolean)
+      : getListError(fieldState)
 
   function updateValue(nextLanguages, nextQuery) {
     setLanguages(nextLanguages)
